@@ -1,0 +1,47 @@
+import type { Activity } from '@/domain/activity';
+import { normalizeName } from '@/domain/text';
+import type { SqlParameters, SqlReader, SqlWriter } from '@/types/database';
+
+import { insertRows, type Row, updateRow } from './rows';
+
+function convertToRow(activity: Activity): Row {
+  return {
+    id: activity.id,
+    name: activity.name,
+    name_key: normalizeName(activity.name),
+    archived: Number(activity.archived),
+  };
+}
+
+async function selectActivities(
+  reader: SqlReader,
+  clause: string,
+  parameters?: SqlParameters,
+): Promise<Activity[]> {
+  const rows = await reader.getAll<{ id: string; name: string; archived: number }>(
+    `SELECT id, name, archived FROM activities ${clause}`,
+    parameters,
+  );
+  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+}
+
+/** Returns active and archived activities, by name. */
+export function listActivities(reader: SqlReader): Promise<Activity[]> {
+  return selectActivities(reader, 'ORDER BY name_key');
+}
+
+export async function findActivityByName(
+  reader: SqlReader,
+  name: string,
+): Promise<Activity | null> {
+  const [activity] = await selectActivities(reader, 'WHERE name_key = ?', [normalizeName(name)]);
+  return activity ?? null;
+}
+
+export function insertActivities(writer: SqlWriter, activities: Activity[]): Promise<void> {
+  return insertRows(writer, 'activities', activities.map(convertToRow));
+}
+
+export function updateActivity(writer: SqlWriter, activity: Activity): Promise<void> {
+  return updateRow(writer, 'activities', convertToRow(activity));
+}

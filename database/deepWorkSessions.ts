@@ -1,0 +1,54 @@
+import type { DeepWorkSession } from '@/domain/deepWork';
+import type { SqlParameters, SqlReader, SqlWriter } from '@/types/database';
+
+import { insertRows, type Row, updateRow } from './rows';
+
+type BooleanField = 'blockingRequested' | 'blockingApplied';
+type SelectedSession = Omit<DeepWorkSession, BooleanField> & Record<BooleanField, number>;
+
+function convertToRow(session: DeepWorkSession): Row {
+  return {
+    id: session.id,
+    project_id: session.projectId,
+    activity_id: session.activityId,
+    planned_minutes: session.plannedMinutes,
+    started_at_ms: session.startedAtMs,
+    paused_ms: session.pausedMs,
+    paused_at_ms: session.pausedAtMs,
+    state: session.state,
+    blocking_requested: Number(session.blockingRequested),
+    blocking_applied: Number(session.blockingApplied),
+  };
+}
+
+async function selectSessions(
+  reader: SqlReader,
+  condition: string,
+  parameters?: SqlParameters,
+): Promise<DeepWorkSession[]> {
+  const rows = await reader.getAll<SelectedSession>(
+    `SELECT id, project_id AS projectId, activity_id AS activityId,
+       planned_minutes AS plannedMinutes, started_at_ms AS startedAtMs, paused_ms AS pausedMs,
+       paused_at_ms AS pausedAtMs, state, blocking_requested AS blockingRequested,
+       blocking_applied AS blockingApplied
+     FROM deep_work_sessions WHERE ${condition} ORDER BY started_at_ms, id`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    blockingRequested: row.blockingRequested === 1,
+    blockingApplied: row.blockingApplied === 1,
+  }));
+}
+
+export function listEndedSessions(reader: SqlReader): Promise<DeepWorkSession[]> {
+  return selectSessions(reader, "state IN ('completed', 'ended_early')");
+}
+
+export function insertSessions(writer: SqlWriter, sessions: DeepWorkSession[]): Promise<void> {
+  return insertRows(writer, 'deep_work_sessions', sessions.map(convertToRow));
+}
+
+export function updateSession(writer: SqlWriter, session: DeepWorkSession): Promise<void> {
+  return updateRow(writer, 'deep_work_sessions', convertToRow(session));
+}

@@ -1,0 +1,30 @@
+import { createDatabase } from '@/database/createDatabase';
+import type { Database } from '@/types/database';
+import type { ServiceDependencies } from '@/types/dependencies';
+import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
+
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+/** The first parameter of every service. One instance exists per launch. */
+export interface ServiceContext extends Pick<
+  ServiceDependencies,
+  'keyValueStore' | 'blocker' | 'notifier' | 'fileTransfer'
+> {
+  database: Database;
+  settingsStore: SettingsStore;
+  /** Serialises changes to the shield and the alerts. */
+  trackerQueue: TaskQueue;
+}
+
+export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
+  const { databaseDriver, keyValueStore, blocker, notifier, fileTransfer } = dependencies;
+  return {
+    keyValueStore,
+    blocker,
+    notifier,
+    fileTransfer,
+    database: createDatabase(databaseDriver),
+    settingsStore: createSettingsStore(dependencies),
+    trackerQueue: createTaskQueue(),
+  };
+}

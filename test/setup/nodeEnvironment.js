@@ -1,0 +1,5 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+const withTimeZoneControl = require('./withTimeZoneControl');
+
+module.exports = withTimeZoneControl(TestEnvironment);

@@ -1,0 +1,27 @@
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "1h 05m", "45m", or "30s" under a minute. Rounds to the nearest minute. */
+export function formatDuration(durationMs: number): string {
+  if (durationMs > 0 && durationMs < MINUTE_MS) {
+    return `${Math.max(1, Math.floor(durationMs / SECOND_MS))}s`;
+  }
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  return hours === 0 ? `${totalMinutes}m` : `${hours}h ${padTwoDigits(totalMinutes % 60)}m`;
+}
+
+/** Like `formatDuration`, without zero minutes: "40h". */
+export function formatShortDuration(durationMs: number): string {
+  return formatDuration(durationMs).replace(' 00m', '');
+}
+
+/** A running clock: "0:42:18". A negative duration shows as zero. */
+export function formatClock(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / SECOND_MS));
+  const minutes = padTwoDigits(Math.floor(totalSeconds / 60) % 60);
+  return `${Math.floor(totalSeconds / 3600)}:${minutes}:${padTwoDigits(totalSeconds % 60)}`;
+}
