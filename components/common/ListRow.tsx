@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { ColorDot } from './ColorDot';
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+  label: string;
+  labelColor?: ColorName;
+  /** A second line below the label. */
+  detail?: string;
+  /** The current value, at the right. The accessibility label is "label, value". */
+  value?: string;
+  valueProjectColor?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. Pass null for none. */
+  trailing?: ReactNode;
+  error?: string;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+/** A row of a `RowGroup`, in forms, settings and sheets. */
+export function ListRow({
+  label,
+  labelColor = 'text',
+  detail,
+  value,
+  valueProjectColor,
+  leading,
+  trailing,
+  error,
+  isDisabled = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const hasChevron = onPress !== undefined && trailing === undefined;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <AppText weight="medium" color={labelColor}>
+            {label}
+          </AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <View style={styles.value}>
+            {valueProjectColor && <ColorDot color={valueProjectColor} />}
+            <AppText color="textMuted" numberOfLines={2} style={styles.valueText}>
+              {value}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" size={16} color="textMuted" /> : trailing}
+    </>
+  );
+
+  return (
+    <View>
+      {onPress ? (
+        <Touchable
+          aria-label={value ? `${label}, ${value}` : label}
+          accessibilityHint={detail}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={styles.row}
+          {...accessibilityProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  // The value moves below the label when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  labels: { flexShrink: 1, maxWidth: '100%' },
+  value: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  valueText: { flexShrink: 1 },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

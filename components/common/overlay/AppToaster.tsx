@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster, type ToasterProps } from 'sonner-native';
+
+import { MAX_FONT_SCALE, MAX_FORM_WIDTH, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { ERROR_TOASTER_ID } from '@/utils/feedback/toasts';
+
+import { Icon } from '../Icon';
+import { WindowOverlay } from './WindowOverlay';
+
+/** Clears the floating tab bar and a form's pinned button. */
+const BOTTOM_OFFSET = 100;
+
+function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  return <WindowOverlay isModal={false}>{children}</WindowOverlay>;
+}
+
+export function AppToaster(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max(SPACING.lg, (width - MAX_FORM_WIDTH) / 2);
+  const toastOptions: ToasterProps['toastOptions'] = {
+    style: { ...styles.toast, marginHorizontal },
+    toastContentStyle: styles.content,
+    titleStyle: styles.title,
+    descriptionStyle: styles.description,
+    buttonsStyle: styles.buttons,
+  };
+  const sharedProps: ToasterProps = {
+    ToasterOverlayWrapper: ToastOverlay,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    gap: SPACING.sm,
+    icons: {
+      success: <Icon name="checkmark-circle" size={22} color="positive" />,
+      error: <Icon name="alert-circle" size={22} color="negative" />,
+    },
+  };
+
+  return (
+    <>
+      <Toaster
+        {...sharedProps}
+        position="bottom-center"
+        offset={insets.bottom + BOTTOM_OFFSET}
+        toastOptions={{ ...toastOptions, textContainerStyle: styles.singleLine }}
+      />
+      <Toaster
+        {...sharedProps}
+        id={ERROR_TOASTER_ID}
+        position="top-center"
+        visibleToasts={1}
+        toastOptions={toastOptions}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    padding: 14,
+    borderRadius: RADIUS.group,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.navigationBackground,
+    boxShadow: shadows.floating,
+  },
+  content: { alignItems: 'center', gap: SPACING.md },
+  singleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { ...TEXT_STYLES.label, flexShrink: 1, fontWeight: 'normal', color: colors.text },
+  description: { ...TEXT_STYLES.caption, color: colors.textMuted },
+  buttons: { marginTop: 0, marginLeft: SPACING.md },
+}));

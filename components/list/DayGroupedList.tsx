@@ -1,0 +1,107 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Divider } from '@/components/common/Divider';
+import { QueryView } from '@/components/common/QueryView';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/contexts/LocaleContext';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useContentPadding } from '@/hooks/useLayout';
+import type { PagedQueryState } from '@/hooks/usePagedQuery';
+import { groupItems } from '@/utils/collections';
+
+interface DatedItem {
+  id: string;
+  /** The calendar date under which the item is listed. */
+  date: string;
+}
+
+type Cell<Item> =
+  | { type: 'heading'; key: string; item: Item }
+  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+interface DayGroupedListProps<Item> {
+  query: PagedQueryState<Item>;
+  /** Scrolls with the list. */
+  header: ReactNode;
+  emptyState: ReactNode;
+  /** Returns the text at the right of a day's heading, given the day's first item. */
+  formatDayTotal: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+}
+
+function buildCells<Item extends DatedItem>(items: Item[]): Cell<Item>[] {
+  return [...groupItems(items, (item) => item.date).values()].flatMap((dayItems) =>
+    dayItems.flatMap((item, index): Cell<Item>[] => {
+      const position = { isFirst: index === 0, isLast: index === dayItems.length - 1 };
+      const row: Cell<Item> = { type: 'row', key: item.id, item, ...position };
+      return position.isFirst ? [{ type: 'heading', key: item.date, item }, row] : [row];
+    }),
+  );
+}
+
+/** A paged list with one heading and one rounded group per day, and its load states. */
+export function DayGroupedList<Item extends DatedItem>({
+  query,
+  header,
+  emptyState,
+  formatDayTotal,
+  renderRow,
+}: DayGroupedListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const contentPadding = useContentPadding();
+  const { formatDayHeading } = useFormatter();
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={query.hasError ? [] : buildCells(query.data ?? [])}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => cell.type}
+      renderItem={({ item: cell }) =>
+        cell.type === 'heading' ? (
+          <SectionHeader title={formatDayHeading(cell.item.date)} style={styles.heading}>
+            <AppText variant="caption" color="textMuted" isTabular>
+              {formatDayTotal(cell.item)}
+            </AppText>
+          </SectionHeader>
+        ) : (
+          <View style={[styles.row, cell.isFirst && styles.first, cell.isLast && styles.last]}>
+            {!cell.isFirst && <Divider isInset />}
+            {renderRow(cell.item)}
+          </View>
+        )
+      }
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <QueryView query={query} skeletonHeights={[70, 70, 70]}>
+            {() => emptyState}
+          </QueryView>
+        </View>
+      }
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={1.5}
+      // Anchoring the visible rows would hide a record that is added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { gap: SPACING.md, paddingTop: SPACING.xs },
+  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  row: { overflow: 'hidden', backgroundColor: colors.cardBackground },
+  first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
+  last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
+  empty: { paddingTop: SPACING.lg },
+}));

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { type MenuItem, MenuSheet } from '@/components/common/overlay/MenuSheet';
+
+interface AddSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function AddSheet(props: AddSheetProps): ReactNode {
+  const items: MenuItem[] = [
+    {
+      label: 'Log time',
+      detail: 'Add work you have already done',
+      icon: 'time-outline',
+      onPress: () => router.push('/time-entry'),
+    },
+    {
+      label: 'Expense',
+      detail: 'For one project, or shared',
+      icon: 'arrow-up',
+      tone: 'neutral',
+      onPress: () => router.push('/transaction?type=expense'),
+    },
+    {
+      label: 'Income',
+      detail: 'Money a project earned',
+      icon: 'arrow-down',
+      tone: 'positive',
+      onPress: () => router.push('/transaction?type=income'),
+    },
+    {
+      label: 'Release',
+      detail: 'What shipped, and why it mattered',
+      icon: 'rocket-outline',
+      onPress: () => router.push('/release'),
+    },
+  ];
+  return <MenuSheet {...props} title="Add" items={items} />;
+}

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLayoutSize } from '@/hooks/useLayout';
+
+export function RootStack(): ReactNode {
+  const isCompact = useLayoutSize() === 'compact';
+  // One presentation serves every width, because iOS cannot change it while a modal is open.
+  const modalOptions = {
+    presentation: 'transparentModal',
+    animation: isCompact ? 'slide_from_bottom' : 'fade',
+  } as const;
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        ...(route.name.startsWith('(modals)/') && modalOptions),
+      })}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppToaster } from '@/components/common/overlay/AppToaster';
+import { DialogProvider } from '@/components/common/overlay/DialogProvider';
+import { RootStack } from '@/components/navigation/RootStack';
+
+import { AppThemeProvider } from './AppThemeProvider';
+import { LaunchGate } from './LaunchGate';
+import { LocaleProvider } from './LocaleProvider';
+
+/** Overlays stack in the order of their providers: sheets, then dialogs, then toasts. */
+export function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppThemeProvider>
+            <LocaleProvider>
+              <DialogProvider>
+                <LaunchGate>
+                  <BottomSheetModalProvider>
+                    <RootStack />
+                  </BottomSheetModalProvider>
+                </LaunchGate>
+              </DialogProvider>
+              <AppToaster />
+            </LocaleProvider>
+          </AppThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,33 @@
+import { use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { TabBarHeightContext } from '@/contexts/TabBarHeightContext';
+
+export type LayoutSize = 'compact' | 'medium' | 'wide';
+
+const MIN_MEDIUM_WIDTH = 700;
+const MIN_WIDE_WIDTH = 1024;
+
+/** Follows the window, not the device, so that rotation and Split View work. */
+export function useLayoutSize(): LayoutSize {
+  const { width } = useWindowDimensions();
+  if (width >= MIN_WIDE_WIDTH) return 'wide';
+  return width >= MIN_MEDIUM_WIDTH ? 'medium' : 'compact';
+}
+
+/** Returns the horizontal margin of a screen's content. */
+export function useGutter(): number {
+  return useLayoutSize() === 'compact' ? SPACING.lg : SPACING.xl;
+}
+
+/** Returns the `contentContainerStyle` that lets a screen's last row scroll clear of the bars. */
+export function useContentPadding(): { paddingHorizontal: number; paddingBottom: number } {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = use(TabBarHeightContext);
+  return {
+    paddingHorizontal: useGutter(),
+    paddingBottom: Math.max(tabBarHeight, insets.bottom) + SPACING.lg,
+  };
+}
