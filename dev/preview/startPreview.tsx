@@ -1,0 +1,43 @@
+import { getDeviceLocale } from '@/adapters/deviceLocale';
+import { sqliteDriver } from '@/adapters/sqliteDriver';
+import { App } from '@/App';
+import type { Dependencies } from '@/types/dependencies';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+
+import { applyBrowserPatches } from './browserPatches';
+import { prepareStorage } from './prepareStorage';
+import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserFileTransfer } from './standIns/browserFileTransfer';
+import { createPreviewBlocker } from './standIns/previewBlocker';
+import { previewNotifier } from './standIns/previewNotifier';
+import { injectStorageFault } from './storageFaults';
+
+/** Renders the app with stand-ins. docs/development.md lists the URL parameters. */
+export async function startPreview(): Promise<void> {
+  const url = new URL(window.location.href);
+  const scenario = url.searchParams.get('scenario');
+  const blockerMode = url.searchParams.get('blocker');
+  const storageMode = url.searchParams.get('storage');
+
+  const dependencies: Dependencies = {
+    databaseDriver: sqliteDriver,
+    keyValueStore: AsyncStorage,
+    blocker: createPreviewBlocker(blockerMode),
+    notifier: previewNotifier,
+    fileTransfer: browserFileTransfer,
+    // On the web, expo-localization reports the first weekday in another numbering.
+    getDeviceLocale: () => ({ ...getDeviceLocale(), weekStart: 1 }),
+    DatePicker: BrowserDatePicker,
+  };
+
+  applyBrowserPatches();
+  await prepareStorage(dependencies, { scenario, blockerMode });
+  // Without the parameter, a reload keeps the changes made to the scenario's data.
+  url.searchParams.delete('scenario');
+  window.history.replaceState(null, '', url);
+
+  const databaseDriver = injectStorageFault(sqliteDriver, storageMode);
+  const appDependencies = { ...dependencies, databaseDriver };
+  registerRootComponent(() => <App dependencies={appDependencies} />);
+}

@@ -1,0 +1,76 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Thursday 21 January 2027, 15:41 in the configured time zone. */
+const DEFAULT_NOW = '2027-01-21T15:41:00-05:00';
+
+type Name = string | RegExp;
+
+/** Operates the preview as a user does: by role and exact accessible name. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  /** Opens `url` with the clock running from `now`, and waits for the first screen. */
+  async open(url = '/', now = DEFAULT_NOW) {
+    await this.page.clock.setSystemTime(now);
+    await this.page.goto(url);
+    await this.waitForLaunch();
+  }
+
+  async reload() {
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  /** Moves the clock forward without running timers, like time spent in the background. */
+  async advanceClock(durationMs: number) {
+    await this.page.clock.setSystemTime((await this.page.evaluate(() => Date.now())) + durationMs);
+  }
+
+  getControl(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Returns the visible elements with `text`, except those of covered screens. */
+  getText(text: Name): Locator {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
+  }
+
+  /** Of several matches, presses the one in an open sheet, or else the first. */
+  async pressControl(role: Parameters<Page['getByRole']>[0], name: Name) {
+    const matches = this.getControl(role, name);
+    await matches.first().waitFor();
+    const matchesInSheet = this.page.getByRole('dialog').locator(matches);
+    await ((await matchesInSheet.count()) > 0 ? matchesInSheet.last() : matches.first()).click();
+  }
+
+  pressButton(name: Name) {
+    return this.pressControl('button', name);
+  }
+
+  /** Presses a chip, a segment or an option row. */
+  selectOption(name: Name) {
+    return this.pressControl('radio', name);
+  }
+
+  openTab(name: Name) {
+    return this.pressControl('tab', name);
+  }
+
+  fillField(label: Name, text: string) {
+    return this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
+  }
+
+  /** Sets a date row. `value` is "2027-01-21" or "2027-01-21T09:00". */
+  async pickDate(label: string, value: string) {
+    const row = new RegExp(`^${label}, `);
+    await this.pressButton(row);
+    await this.page.getByLabel(`${label} picker`).fill(value);
+    await this.pressButton(row);
+  }
+
+  private async waitForLaunch() {
+    await this.page.getByRole('button').first().waitFor({ timeout: 110_000 });
+  }
+}
