@@ -47,6 +47,13 @@ export async function listRecurringRules(reader: SqlReader): Promise<RecurringRu
   });
 }
 
+export async function findRecurringRule(
+  reader: SqlReader,
+  id: string,
+): Promise<RecurringRule | null> {
+  return (await listRecurringRules(reader)).find((rule) => rule.id === id) ?? null;
+}
+
 export async function insertRecurringRules(
   writer: SqlWriter,
   rules: RecurringRule[],

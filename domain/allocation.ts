@@ -6,10 +6,11 @@ import { sumNumbers } from '@/utils/collections';
 import { scaleHalfEven } from './rounding';
 
 export const SHARE_TOTAL_MESSAGE = 'Shares must total 100 %';
+export const ZERO_SHARE_MESSAGE = 'Give each project a share above 0 %';
 
 export const projectShareSchema = z.object({
   projectId: z.uuid(),
-  shareBp: z.int().min(1, 'Enter a share above 0 %').max(TOTAL_SHARE_BP, SHARE_TOTAL_MESSAGE),
+  shareBp: z.int().min(1, ZERO_SHARE_MESSAGE).max(TOTAL_SHARE_BP, SHARE_TOTAL_MESSAGE),
 });
 
 export type ProjectShare = z.infer<typeof projectShareSchema>;

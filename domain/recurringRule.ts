@@ -1,15 +1,21 @@
 import { z } from 'zod';
 
+import { formatDate } from '@/utils/dateFormat';
+
 import { projectShareSchema } from './allocation';
 import { calendarDateSchema, instantSchema } from './calendarDate';
 import { findSplitError, transactionDetailsSchema } from './transaction';
+
+export const frequencySchema = z.enum(['monthly', 'yearly']);
+
+export type Frequency = z.infer<typeof frequencySchema>;
 
 export const recurringRuleSchema = z
   .object({
     id: z.uuid(),
     ...transactionDetailsSchema.shape,
-    frequency: z.enum(['monthly', 'yearly']),
-    /** The first occurrence, on which all later dates are anchored. */
+    frequency: frequencySchema,
+    /** The first occurrence of the current schedule, on which all later dates are anchored. */
     startDate: calendarDateSchema,
     /** The latest occurrence that became a transaction, even if that was deleted since. */
     lastOccurrenceDate: calendarDateSchema.nullable(),
@@ -22,3 +28,15 @@ export const recurringRuleSchema = z
   });
 
 export type RecurringRule = z.infer<typeof recurringRuleSchema>;
+
+export type Schedule = Pick<RecurringRule, 'startDate' | 'frequency' | 'lastOccurrenceDate'>;
+
+/** A changed schedule must start after the last occurrence. Returns null when it is valid. */
+export function findScheduleError(stored: Schedule, changed: Schedule): string | null {
+  const { startDate, frequency, lastOccurrenceDate } = stored;
+  const isUnchanged = changed.startDate === startDate && changed.frequency === frequency;
+  if (isUnchanged || lastOccurrenceDate === null || changed.startDate > lastOccurrenceDate) {
+    return null;
+  }
+  return `Choose a date after the last one, ${formatDate(lastOccurrenceDate)}`;
+}

@@ -8,7 +8,7 @@ import { calendarDateSchema, instantSchema } from './calendarDate';
 import { amountMinorSchema } from './money';
 import { createTextSchema, noteSchema } from './text';
 
-const transactionTypeSchema = z.enum(['expense', 'income']);
+export const transactionTypeSchema = z.enum(['expense', 'income']);
 
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
@@ -49,3 +49,8 @@ export const transactionSchema = z
 export type Transaction = z.infer<typeof transactionSchema>;
 
 export type Allocation = Transaction['allocations'][number];
+
+/** Returns the effect on cash profit, in minor units: negative for an expense. */
+export function getSignedAmount(type: TransactionType, amountMinor: number): number {
+  return type === 'income' ? amountMinor : -amountMinor;
+}
