@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { FormLayout } from '@/components/form/FormLayout';
+import { openRuleModal } from '@/components/recurring/ruleRoute';
+import { useFormHost } from '@/contexts/FormHostContext';
+import { useDeviceLocale, useToday } from '@/contexts/LocaleContext';
+import type { TransactionFormData } from '@/database/transactionForm';
+import { createTransactionFormSchema } from '@/domain/transactionForm';
+
+import { FREQUENCY_LABELS } from '../moneyLabels';
+import type { TransactionTarget } from '../transactionTarget';
+import { useDeleteTransaction } from '../useDeleteTransaction';
+import { createInitialValues } from './initialValues';
+import { RepeatRow } from './RepeatRow';
+import { ScheduleNotice } from './ScheduleNotice';
+import { TransactionFields } from './TransactionFields';
+import { TransactionFormFooter } from './TransactionFormFooter';
+import { useTransactionSubmission } from './useTransactionSubmission';
+
+interface TransactionFormProps {
+  target: TransactionTarget;
+  data: TransactionFormData;
+}
+
+export function TransactionForm({ target, data }: TransactionFormProps): ReactNode {
+  const { transaction, rule } = data;
+  const today = useToday();
+  const { decimalSeparator } = useDeviceLocale();
+  const { closeForm } = useFormHost();
+  const form = useForm({
+    resolver: zodResolver(createTransactionFormSchema(decimalSeparator)),
+    defaultValues: createInitialValues(data, target, today, decimalSeparator),
+  });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const [type, date, frequency] = useWatch({ control, name: ['type', 'date', 'frequency'] });
+  const submission = useTransactionSubmission(form, target);
+  const deleteAction = useDeleteTransaction(transaction?.type ?? type, closeForm);
+
+  const deleteButton = transaction && (
+    <IconButton
+      icon="trash-outline"
+      label={`Delete ${transaction.type}`}
+      onPress={() => deleteAction.run(transaction.id)}
+    />
+  );
+  const secondaryButton = transaction
+    ? { label: 'Duplicate to today', onPress: submission.duplicateToToday }
+    : {
+        label: 'Save and add another',
+        onPress: submission.saveAndAddAnother,
+        isDisabled: !isDirty,
+      };
+  const repeatRow = rule ? (
+    <ListRow
+      label="Repeat"
+      detail="Change or stop future ones"
+      value={FREQUENCY_LABELS[rule.frequency]}
+      onPress={() => openRuleModal(rule.id)}
+    />
+  ) : (
+    <RepeatRow startDate={date} />
+  );
+  const lastOccurrenceDate = transaction ? date : null;
+  const scheduleNotice = frequency && (
+    <ScheduleNotice schedule={{ startDate: date, frequency, lastOccurrenceDate }} />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormLayout
+        title={`${transaction ? 'Edit' : 'New'} ${type}`}
+        isDirty={isDirty}
+        headerAction={deleteButton}
+        footer={
+          <TransactionFormFooter
+            primaryButton={{ label: `Save ${type}`, onPress: submission.saveAndClose }}
+            secondaryButton={secondaryButton}
+          />
+        }
+      >
+        {submission.confirmationMessage !== null && (
+          <Notice tone="positive" message={submission.confirmationMessage} />
+        )}
+        <TransactionFields
+          choices={data}
+          dateLabel="Date"
+          repeatRow={repeatRow}
+          scheduleNotice={scheduleNotice}
+          autoFocus={transaction === null}
+        />
+      </FormLayout>
+    </FormProvider>
+  );
+}
