@@ -6,6 +6,8 @@ import { insertRows, type Row, updateRow } from './rows';
 type BooleanField = 'blockingRequested' | 'blockingApplied';
 type SelectedSession = Omit<DeepWorkSession, BooleanField> & Record<BooleanField, number>;
 
+const IS_LIVE = "state IN ('running', 'paused')";
+
 function convertToRow(session: DeepWorkSession): Row {
   return {
     id: session.id,
@@ -45,10 +47,36 @@ export function listEndedSessions(reader: SqlReader): Promise<DeepWorkSession[]>
   return selectSessions(reader, "state IN ('completed', 'ended_early')");
 }
 
+export async function findSession(reader: SqlReader, id: string): Promise<DeepWorkSession | null> {
+  const [session] = await selectSessions(reader, 'id = ?', [id]);
+  return session ?? null;
+}
+
+export async function findLiveSession(reader: SqlReader): Promise<DeepWorkSession | null> {
+  const [session] = await selectSessions(reader, IS_LIVE);
+  return session ?? null;
+}
+
 export function insertSessions(writer: SqlWriter, sessions: DeepWorkSession[]): Promise<void> {
   return insertRows(writer, 'deep_work_sessions', sessions.map(convertToRow));
 }
 
 export function updateSession(writer: SqlWriter, session: DeepWorkSession): Promise<void> {
   return updateRow(writer, 'deep_work_sessions', convertToRow(session));
+}
+
+export async function updateBlockingApplied(
+  writer: SqlWriter,
+  id: string,
+  isApplied: boolean,
+): Promise<void> {
+  await writer.run('UPDATE deep_work_sessions SET blocking_applied = ? WHERE id = ?', [
+    Number(isApplied),
+    id,
+  ]);
+}
+
+/** Does nothing if the session has ended. */
+export async function deleteLiveSession(writer: SqlWriter, id: string): Promise<void> {
+  await writer.run(`DELETE FROM deep_work_sessions WHERE id = ? AND ${IS_LIVE}`, [id]);
 }

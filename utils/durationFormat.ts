@@ -25,3 +25,8 @@ export function formatClock(durationMs: number): string {
   const minutes = padTwoDigits(Math.floor(totalSeconds / 60) % 60);
   return `${Math.floor(totalSeconds / 3600)}:${minutes}:${padTwoDigits(totalSeconds % 60)}`;
 }
+
+/** A countdown: "32:08", or "1:30:00" from one hour. Rounds up, so "0:00" means that it is over. */
+export function formatCountdown(remainingMs: number): string {
+  return formatClock(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS).replace(/^0:0?/, '');
+}
