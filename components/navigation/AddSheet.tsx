@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type MenuItem, MenuSheet } from '@/components/common/overlay/MenuSheet';
+import { useTrackerActions } from '@/contexts/TrackerContext';
 
 interface AddSheetProps {
   isOpen: boolean;
@@ -9,7 +10,22 @@ interface AddSheetProps {
 }
 
 export function AddSheet(props: AddSheetProps): ReactNode {
+  const { openTrackerSheet } = useTrackerActions();
   const items: MenuItem[] = [
+    {
+      label: 'Start timer',
+      detail: 'Track what you are working on now',
+      icon: 'play',
+      tone: 'warning',
+      onPress: () => openTrackerSheet({ mode: 'timer' }),
+    },
+    {
+      label: 'Deep Work',
+      detail: 'A focused session with a countdown',
+      icon: 'flash',
+      tone: 'warning',
+      onPress: () => openTrackerSheet({ mode: 'deepWork' }),
+    },
     {
       label: 'Log time',
       detail: 'Add work you have already done',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { TrackerBanner } from '@/components/tracker/TrackerBanner';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -31,6 +32,8 @@ export function FloatingTabBar({
 }: FloatingTabBarProps): ReactNode {
   const styles = useStyles();
   const addSheet = useDisclosure();
+  // The Dashboard shows the banner at its top.
+  const showsBanner = state.routes[state.index]?.name !== 'index';
 
   function selectTab(routeKey: string, isActive: boolean): void {
     // Lists listen to this event to scroll to the top when their own tab is pressed.
@@ -60,6 +63,7 @@ export function FloatingTabBar({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
+      {showsBanner && <TrackerBanner />}
       {/* This frame contains the raised button, so that Android delivers its touches. */}
       <View style={styles.frame}>
         <View role="tablist" style={styles.bar}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BrandMark } from '@/components/common/BrandMark';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { RailTrackerBanner } from '@/components/tracker/TrackerBanner';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
@@ -17,7 +18,7 @@ export function NavigationRail({ onAdd }: { onAdd: () => void }): ReactNode {
   const styles = useStyles();
   const { destinations, isActivePath, openSection } = useSideNavigation();
   return (
-    <SidePanel width={RAIL_WIDTH} padding={SPACING.sm}>
+    <SidePanel width={RAIL_WIDTH} padding={SPACING.sm} footer={<RailTrackerBanner />}>
       <View style={styles.brand}>
         <BrandMark />
       </View>

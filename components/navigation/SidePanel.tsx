@@ -9,7 +9,7 @@ interface SidePanelProps {
   width: number;
   padding: number;
   /** Stays at the bottom while the children scroll. */
-  footer?: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ColorDot } from '@/components/common/ColorDot';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { SidebarTrackerBanner } from '@/components/tracker/TrackerBanner';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { listProjects } from '@/database/projects';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -54,7 +55,7 @@ export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
   const activeProjects = projects.filter(({ status }) => status === 'active');
 
   return (
-    <SidePanel width={SIDEBAR_WIDTH} padding={SPACING.lg}>
+    <SidePanel width={SIDEBAR_WIDTH} padding={SPACING.lg} footer={<SidebarTrackerBanner />}>
       <View style={styles.brand}>
         <BrandMark />
         <AppText variant="heading" weight="bold" maxFontSizeMultiplier={1.4}>

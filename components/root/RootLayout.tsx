@@ -7,6 +7,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppToaster } from '@/components/common/overlay/AppToaster';
 import { DialogProvider } from '@/components/common/overlay/DialogProvider';
 import { RootStack } from '@/components/navigation/RootStack';
+import { TrackerProvider } from '@/components/tracker/TrackerProvider';
+import { TrackerSheets } from '@/components/tracker/TrackerSheets';
 
 import { AppThemeProvider } from './AppThemeProvider';
 import { LaunchGate } from './LaunchGate';
@@ -22,9 +24,12 @@ export function RootLayout(): ReactNode {
             <LocaleProvider>
               <DialogProvider>
                 <LaunchGate>
-                  <BottomSheetModalProvider>
-                    <RootStack />
-                  </BottomSheetModalProvider>
+                  <TrackerProvider>
+                    <BottomSheetModalProvider>
+                      <RootStack />
+                      <TrackerSheets />
+                    </BottomSheetModalProvider>
+                  </TrackerProvider>
                 </LaunchGate>
               </DialogProvider>
               <AppToaster />

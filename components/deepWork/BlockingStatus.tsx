@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Notice } from '@/components/common/Notice';
+import { RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
+import { useFormatter } from '@/contexts/LocaleContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { type DeepWorkSession, getPlannedEndMs } from '@/domain/deepWork';
+import { useIsPastDeadline } from '@/hooks/useClock';
+import { useSettings } from '@/hooks/useSettings';
+
+interface StatusBadgeProps {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+}
+
+function StatusBadge({ tone, icon, label }: StatusBadgeProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={16} color={foreground} />
+      <AppText variant="caption" weight="semibold" color={foreground} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Says whether a live session blocks apps. Renders nothing if it is not meant to. */
+export function BlockingStatus({ session }: { session: DeepWorkSession }): ReactNode {
+  const { formatTime } = useFormatter();
+  const { blockingAuthorized, distractionSelection } = useSettings();
+  const plannedEndMs = getPlannedEndMs(session);
+  const isPastPlannedEnd = useIsPastDeadline(plannedEndMs);
+  const isPaused = session.state === 'paused';
+
+  if (!session.blockingRequested || distractionSelection === null) return null;
+  if (isPastPlannedEnd && blockingAuthorized) {
+    const label = isPaused ? 'Apps are unblocked until you resume' : 'Apps are unblocked';
+    return <StatusBadge tone="neutral" icon="shield-outline" label={label} />;
+  }
+  if (session.blockingApplied) {
+    const label = isPaused
+      ? `Apps stay blocked until ${formatTime(plannedEndMs)}`
+      : 'Distractions blocked';
+    return <StatusBadge tone="positive" icon="shield-checkmark" label={label} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      message="Blocking is off — grant screen-time access in Settings"
+      onPress={() => router.navigate('/distractions')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.round,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { type Control, type Resolver, useController, useForm, useFormState } from 'react-hook-form';
+
+import { ActivityChips } from '@/components/activities/ActivityChips';
+import { Button } from '@/components/common/Button';
+import { DateTimeRow } from '@/components/common/DateRow';
+import { Grid } from '@/components/common/Grid';
+import { Sheet } from '@/components/common/overlay/Sheet';
+import { RowGroup } from '@/components/common/RowGroup';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { TextButton } from '@/components/common/TextButton';
+import { FormTextField } from '@/components/form/FormTextField';
+import { SPACING } from '@/constants/theme';
+import { useDialog } from '@/contexts/DialogContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLiveTracker, useTrackerActions } from '@/contexts/TrackerContext';
+import type { SheetRequest } from '@/contexts/TrackerSheetsContext';
+import { listActivities } from '@/database/activities';
+import type { LiveTimer } from '@/domain/liveTracker';
+import type { RunningTimer } from '@/domain/timeEntry';
+import { createTimerChangesSchema, type TimerChanges } from '@/domain/timer';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useQuery } from '@/hooks/useQuery';
+import { discardTimer, editTimer } from '@/services/timer';
+
+import { TimerCard } from './TimerCard';
+import { DISCARD_TIMER_DIALOG } from './trackerDialogs';
+
+interface TimerFieldsProps {
+  tracker: LiveTimer;
+  control: Control<TimerChanges>;
+}
+
+/** Builds the schema for each validation, because it depends on the current time. */
+function createResolver(timer: RunningTimer): Resolver<TimerChanges> {
+  return (...resolverArguments) =>
+    zodResolver(createTimerChangesSchema(timer, Date.now()))(...resolverArguments);
+}
+
+function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
+  const { data: activities } = useQuery(listActivities);
+  const { field: startMs, fieldState: startState } = useController({ control, name: 'startMs' });
+  const { field: activityId } = useController({ control, name: 'activityId' });
+  return (
+    <>
+      <TimerCard tracker={{ ...tracker, timer: { ...tracker.timer, startMs: startMs.value } }} />
+      <RowGroup>
+        <DateTimeRow
+          label="Start"
+          value={startMs.value}
+          error={startState.error?.message}
+          onChange={startMs.onChange}
+        />
+      </RowGroup>
+      <SectionHeader title="Activity" />
+      <ActivityChips
+        activities={activities ?? [tracker.activity]}
+        value={activityId.value}
+        onChange={activityId.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="What are you working on?"
+        multiline
+      />
+    </>
+  );
+}
+
+/** Edits, stops or discards the running timer. */
+export function TimerSheet({ request }: { request: SheetRequest<LiveTimer> }): ReactNode {
+  const { timer } = request.input;
+  const services = useServices();
+  const showDialog = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
+  const liveTracker = useLiveTracker();
+  const { stopTracker } = useTrackerActions();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { control, handleSubmit } = useForm<TimerChanges>({
+    mode: 'onChange',
+    resolver: createResolver(timer),
+    defaultValues: { startMs: timer.startMs, activityId: timer.activityId, note: timer.note },
+  });
+  const { isDirty } = useFormState({ control });
+  const isRunning = liveTracker?.kind === 'timer' && liveTracker.timer.id === timer.id;
+
+  const saveAction = useAction(
+    'Couldn’t save the timer',
+    async (changes: TimerChanges, onSaved?: () => Promise<unknown>) => {
+      if (isDirty) await editTimer(services, timer.id, changes);
+      request.close();
+      await onSaved?.();
+    },
+  );
+
+  const discardAction = useAction('Couldn’t discard the timer', async () => {
+    if ((await showDialog(DISCARD_TIMER_DIALOG)) !== 'discard') return;
+    await discardTimer(services, timer.id);
+    request.close();
+  });
+
+  // A swipe has already dismissed the sheet by now, so "Keep editing" presents it again.
+  async function closeSheet(): Promise<void> {
+    setIsConfirmingClose(true);
+    if (!isDirty || (await confirmDiscard())) request.close();
+    else setIsConfirmingClose(false);
+  }
+
+  return (
+    <Sheet
+      isOpen={request.isOpen && isRunning && !isConfirmingClose}
+      title="Timer"
+      onClose={closeSheet}
+    >
+      <TimerFields tracker={request.input} control={control} />
+      <Grid columnCount={isDirty ? 2 : 1} gap={SPACING.sm}>
+        <Button
+          label="Stop"
+          icon="stop"
+          variant="tracker"
+          onPress={() => handleSubmit((changes) => saveAction.run(changes, stopTracker))()}
+        />
+        {isDirty && (
+          <Button
+            label="Save"
+            onPress={() => handleSubmit((changes) => saveAction.run(changes))()}
+          />
+        )}
+      </Grid>
+      <TextButton label="Discard timer" color="negative" onPress={discardAction.run} />
+    </Sheet>
+  );
+}

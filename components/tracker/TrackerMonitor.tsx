@@ -1,0 +1,88 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+
+import { openDeepWork } from '@/components/deepWork/openDeepWork';
+import { useDialog } from '@/contexts/DialogContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLiveTracker, useTrackerActions } from '@/contexts/TrackerContext';
+import { findLiveTracker } from '@/database/liveTracker';
+import { getExpiryMs, getPlannedEndMs } from '@/domain/deepWork';
+import type { LiveTimer } from '@/domain/liveTracker';
+import { getReminderMs } from '@/domain/timer';
+import { useAction } from '@/hooks/useAction';
+import { useIsPastDeadline } from '@/hooks/useClock';
+import { useForegroundListener } from '@/hooks/useForegroundListener';
+import { reconcileTracker } from '@/services/reconcileTracker';
+import type { ServiceContext } from '@/services/serviceContext';
+import { findSessionToReopen } from '@/services/trackerPointer';
+import type { AlertKind } from '@/types/notifier';
+
+import { createReminderDialog } from './trackerDialogs';
+import type { ShowSheet } from './useSheetRequest';
+
+interface TrackerMonitorProps {
+  showStopAtSheet: ShowSheet<LiveTimer>;
+  requestSummary: () => void;
+}
+
+/** Calls `onReached` when the clock reaches `atMs`, or on mount if it already has. */
+function Deadline({ atMs, onReached }: { atMs: number; onReached: () => void }): null {
+  const isPastDeadline = useIsPastDeadline(atMs);
+  const notifyListener = useEffectEvent(onReached);
+  useEffect(() => {
+    if (isPastDeadline) notifyListener();
+  }, [isPastDeadline]);
+  return null;
+}
+
+async function reopenDeepWork(services: ServiceContext): Promise<void> {
+  await reconcileTracker(services);
+  const session = await findSessionToReopen(services);
+  if (session) openDeepWork(session.id);
+}
+
+/** Responds to the launch, the foreground, a tapped alert and the live tracker's deadlines. */
+export function TrackerMonitor({
+  showStopAtSheet,
+  requestSummary,
+}: TrackerMonitorProps): ReactNode {
+  const services = useServices();
+  const showDialog = useDialog();
+  const tracker = useLiveTracker();
+  const { stopTracker } = useTrackerActions();
+
+  const reminderAction = useAction('Couldn’t load the timer', async () => {
+    // A tap that launches the app arrives before `tracker` has loaded.
+    const storedTracker = await services.database.read(findLiveTracker);
+    if (storedTracker?.kind !== 'timer') return;
+    const choice = await showDialog(createReminderDialog(storedTracker, Date.now()));
+    if (choice === 'stopNow') await stopTracker();
+    if (choice === 'stopAt') await showStopAtSheet(storedTracker);
+  });
+
+  async function refreshTracker(): Promise<void> {
+    await reconcileTracker(services);
+    requestSummary();
+  }
+
+  const handleAlertTap = useEffectEvent((kind: AlertKind) =>
+    kind === 'stillWorking' ? reminderAction.run() : reopenDeepWork(services),
+  );
+
+  useEffect(() => {
+    void reopenDeepWork(services);
+    return services.notifier.subscribeToTaps((kind) => handleAlertTap(kind));
+  }, [services]);
+  useForegroundListener(refreshTracker);
+
+  if (!tracker) return null;
+  if (tracker.kind === 'timer') {
+    return <Deadline atMs={getReminderMs(tracker.timer)} onReached={reminderAction.run} />;
+  }
+  return (
+    <>
+      <Deadline atMs={getPlannedEndMs(tracker.session)} onReached={refreshTracker} />
+      {/* Unlike a reconciliation, the stop flow reports a failed write and confirms a discard. */}
+      <Deadline atMs={getExpiryMs(tracker.session)} onReached={stopTracker} />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+
+import { openDeepWork } from '@/components/deepWork/openDeepWork';
+import { useSummaryRequest } from '@/components/deepWork/useSummaryRequest';
+import { useServices } from '@/contexts/ServicesContext';
+import {
+  LiveTrackerContext,
+  type StartTimerOptions,
+  type TrackerActions,
+  TrackerActionsContext,
+} from '@/contexts/TrackerContext';
+import { TrackerSheetsContext } from '@/contexts/TrackerSheetsContext';
+import { findLiveTracker } from '@/database/liveTracker';
+import { listTrackableProjects } from '@/database/trackerChoices';
+import type { LiveTimer, TrackerSetup } from '@/domain/liveTracker';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { startTimer } from '@/services/timer';
+import { logError } from '@/utils/logError';
+
+import { TrackerMonitor } from './TrackerMonitor';
+import { useSheetRequest } from './useSheetRequest';
+import { useStartFlow } from './useStartFlow';
+import { useStopFlow } from './useStopFlow';
+
+/** Provides the live tracker and its actions. `TrackerSheets` renders the sheets that they open. */
+export function TrackerProvider({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const { data: liveTracker = null } = useQuery(findLiveTracker);
+  const [setupRequest, showSetupSheet] = useSheetRequest<Partial<TrackerSetup>>();
+  const [timerRequest, showTimerSheet] = useSheetRequest<LiveTimer>();
+  const [stopAtRequest, showStopAtSheet] = useSheetRequest<LiveTimer>();
+  const runStopFlow = useStopFlow(showTimerSheet, showStopAtSheet);
+  const runStartFlow = useStartFlow(runStopFlow);
+  const requestSummary = useSummaryRequest();
+
+  async function quickStartTimer(options: StartTimerOptions): Promise<void> {
+    const { projectId, note = '' } = options;
+    const projects = await services.database.read(listTrackableProjects);
+    const activityId =
+      options.activityId ?? projects.find(({ id }) => id === projectId)?.lastActivityId;
+    if (activityId) await runStartFlow(() => startTimer(services, { projectId, activityId, note }));
+    else void showSetupSheet({ mode: 'timer', projectId, note });
+  }
+
+  const { run: runStartAction } = useAction('Couldn’t start the timer', quickStartTimer);
+  const { run: runStopAction } = useAction('Couldn’t save your time', runStopFlow);
+
+  const actions: TrackerActions = {
+    startTimer: runStartAction,
+    stopTracker: async () => {
+      await runStopAction();
+      requestSummary();
+      return (await services.database.read(findLiveTracker).catch(logError)) === null;
+    },
+    openTrackerSheet: (options) => void showSetupSheet(options),
+    openLiveTracker: (tracker) => {
+      if (tracker.kind === 'timer') void showTimerSheet(tracker);
+      else openDeepWork(tracker.session.id);
+    },
+  };
+
+  return (
+    <LiveTrackerContext value={liveTracker}>
+      <TrackerActionsContext value={actions}>
+        <TrackerSheetsContext value={{ setupRequest, timerRequest, stopAtRequest, runStartFlow }}>
+          {children}
+        </TrackerSheetsContext>
+        <TrackerMonitor showStopAtSheet={showStopAtSheet} requestSummary={requestSummary} />
+      </TrackerActionsContext>
+    </LiveTrackerContext>
+  );
+}

@@ -1,0 +1,64 @@
+import type { DialogOptions } from '@/contexts/DialogContext';
+import type { LiveTimer, LiveTracker } from '@/domain/liveTracker';
+import { getElapsedMs, splitIntoEntrySpans } from '@/domain/timer';
+import { formatShortDuration } from '@/utils/durationFormat';
+import { formatTrackerSubject } from '@/utils/trackerFormat';
+
+const DISCARD_ACTION = { choice: 'discard', label: 'Discard', variant: 'destructive' } as const;
+
+export const DISCARD_TIMER_DIALOG: DialogOptions<'discard'> = {
+  title: 'Discard this timer?',
+  message: 'Its time won’t be saved.',
+  actions: [DISCARD_ACTION],
+  cancelLabel: 'Keep going',
+};
+
+export const FUTURE_START_DIALOG: DialogOptions<'edit' | 'discard'> = {
+  title: 'No time to save',
+  message: 'Your device’s clock is set before the start of this timer.',
+  actions: [{ choice: 'edit', label: 'Edit the start' }, DISCARD_ACTION],
+};
+
+function describeElapsedTime(tracker: LiveTimer, nowMs: number): string {
+  const duration = formatShortDuration(getElapsedMs(tracker.timer, nowMs));
+  return `${formatTrackerSubject(tracker)} has been running for ${duration}.`;
+}
+
+export function createSwitchDialog(tracker: LiveTracker): DialogOptions<'switch'> {
+  return {
+    title: tracker.kind === 'timer' ? 'Stop the timer first?' : 'Stop Deep Work first?',
+    message: `You’re tracking ${formatTrackerSubject(tracker)}. Only one timer or session can run at a time.`,
+    actions: [{ choice: 'switch', label: 'Stop and start' }],
+  };
+}
+
+export function createReminderDialog(
+  tracker: LiveTimer,
+  nowMs: number,
+): DialogOptions<'stopNow' | 'stopAt'> {
+  return {
+    title: 'Still working?',
+    message: describeElapsedTime(tracker, nowMs),
+    actions: [
+      { choice: 'stopNow', label: 'Stop now' },
+      { choice: 'stopAt', label: 'Stop at…', variant: 'secondary' },
+    ],
+    cancelLabel: 'Keep going',
+  };
+}
+
+export function createLongTimerDialog(
+  tracker: LiveTimer,
+  nowMs: number,
+): DialogOptions<'stopAt' | 'split' | 'discard'> {
+  const entryCount = splitIntoEntrySpans(tracker.timer.startMs, nowMs).length;
+  return {
+    title: 'That’s over 24 hours',
+    message: `${describeElapsedTime(tracker, nowMs)} An entry can last at most 24 hours.`,
+    actions: [
+      { choice: 'stopAt', label: 'Set the end time' },
+      { choice: 'split', label: `Keep it all as ${entryCount} entries`, variant: 'secondary' },
+      DISCARD_ACTION,
+    ],
+  };
+}
