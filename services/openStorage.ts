@@ -4,6 +4,8 @@ import type { ServiceContext } from './serviceContext';
 
 /** Loads the settings and opens the database. Must resolve before any other service runs. */
 export async function openStorage(context: ServiceContext): Promise<void> {
+  // Files that an earlier launch shared or picked. The launch does not wait for their deletion.
+  context.fileTransfer.deleteTemporaryFiles().catch(logError);
   try {
     await context.settingsStore.loadSettings();
     await context.database.open();

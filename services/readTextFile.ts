@@ -2,7 +2,7 @@ import { ValidationError } from '@/domain/validation';
 import type { PickedFile } from '@/types/fileTransfer';
 
 /** Decimal, as the file managers of iOS and Android show sizes. */
-const BYTES_PER_MEGABYTE = 1_000_000;
+export const BYTES_PER_MEGABYTE = 1_000_000;
 
 /**
  * Returns the UTF-8 text of `file`, without a byte order mark. Throws a ValidationError for any

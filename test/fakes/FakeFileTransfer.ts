@@ -5,18 +5,27 @@ export class FakeFileTransfer implements FileTransfer {
   /** The file that the picker returns. Null is a cancelled picker. */
   pickerResult: PickedFile | null = null;
   temporaryFileCount = 0;
+  /** When true, every method throws. */
+  shouldFail = false;
 
   async shareFile(file: OutgoingFile): Promise<void> {
+    this.assertAvailable();
     this.sharedFiles.push(file);
     this.temporaryFileCount += 1;
   }
 
   async pickFile(): Promise<PickedFile | null> {
+    this.assertAvailable();
     return this.pickerResult;
   }
 
   async deleteTemporaryFiles(): Promise<void> {
+    this.assertAvailable();
     this.temporaryFileCount = 0;
+  }
+
+  private assertAvailable(): void {
+    if (this.shouldFail) throw new Error('Injected failure: FileTransfer');
   }
 }
 
