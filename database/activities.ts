@@ -2,7 +2,7 @@ import type { Activity } from '@/domain/activity';
 import { normalizeName } from '@/domain/text';
 import type { SqlParameters, SqlReader, SqlWriter } from '@/types/database';
 
-import { insertRows, type Row, updateRow } from './rows';
+import { deleteRows, insertRows, type Row, updateRow } from './rows';
 
 function convertToRow(activity: Activity): Row {
   return {
@@ -44,4 +44,14 @@ export function insertActivities(writer: SqlWriter, activities: Activity[]): Pro
 
 export function updateActivity(writer: SqlWriter, activity: Activity): Promise<void> {
   return updateRow(writer, 'activities', convertToRow(activity));
+}
+
+/** Also deletes their sessions, which outlive an entry that is deleted or given another activity. */
+export async function deleteActivities(writer: SqlWriter, ids: string[]): Promise<void> {
+  await writer.run(
+    `DELETE FROM deep_work_sessions
+     WHERE state IN ('completed', 'ended_early') AND activity_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  await deleteRows(writer, 'activities', ids);
 }

@@ -8,7 +8,7 @@ export function BrandMark({ size = 42 }: { size?: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      <Rect width={100} height={100} rx={28} fill={colors.trackerBackground} />
+      <Rect width={100} height={100} rx={BRAND_MARK.cornerRadius} fill={colors.trackerBackground} />
       <Path
         d={BRAND_MARK.path}
         fill="none"

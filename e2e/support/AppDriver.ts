@@ -58,6 +58,11 @@ export class AppDriver {
     return this.pressControl('tab', name);
   }
 
+  async closeSheet() {
+    await this.pressButton('Close sheet');
+    await this.page.getByRole('dialog').waitFor({ state: 'detached' });
+  }
+
   fillField(label: Name, text: string) {
     return this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }

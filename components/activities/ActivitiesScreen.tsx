@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from 'react';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/overlay/Sheet';
+import { QueryView } from '@/components/common/QueryView';
+import { RowGroup } from '@/components/common/RowGroup';
+import { ScrollScreen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { useFormatter } from '@/contexts/LocaleContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { type ActivityUsage, listActivityUsage } from '@/database/activityUsage';
+import { useAction } from '@/hooks/useAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useQuery } from '@/hooks/useQuery';
+import { ensureActivity } from '@/services/activities';
+
+import { ActivityNameForm } from './ActivityNameForm';
+import { ActivitySheet } from './ActivitySheet';
+
+interface ActivityGroupProps {
+  title: string;
+  activities: ActivityUsage[];
+  onSelect: (activity: ActivityUsage) => void;
+}
+
+function ActivityGroup({ title, activities, onSelect }: ActivityGroupProps): ReactNode {
+  const { formatCount } = useFormatter();
+  if (activities.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <RowGroup>
+        {activities.map((activity) => (
+          <ListRow
+            key={activity.id}
+            label={activity.name}
+            value={
+              activity.entryCount === 0
+                ? 'Not used'
+                : formatCount(activity.entryCount, 'entry', 'entries')
+            }
+            onPress={() => onSelect(activity)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function ActivitiesScreen(): ReactNode {
+  const services = useServices();
+  const query = useQuery(listActivityUsage);
+  const createSheet = useDisclosure();
+  const editSheet = useDisclosure();
+  const [selectedActivity, setSelectedActivity] = useState<ActivityUsage | null>(null);
+
+  const createAction = useAction('Couldn’t add the activity', async (name: string) => {
+    await ensureActivity(services, name);
+    createSheet.close();
+  });
+
+  function selectActivity(activity: ActivityUsage): void {
+    setSelectedActivity(activity);
+    editSheet.open();
+  }
+
+  function renderActivities(activities: ActivityUsage[]): ReactNode {
+    if (activities.length === 0) {
+      return (
+        <EmptyState
+          icon="shapes-outline"
+          title="No activities yet"
+          message="An activity says what kind of work you did, such as Coding or Support."
+          action={{ label: 'Create an activity', icon: 'add', onPress: createSheet.open }}
+        />
+      );
+    }
+    const activeActivities = activities.filter(({ archived }) => !archived);
+    const archivedActivities = activities.filter(({ archived }) => archived);
+    return (
+      <>
+        <ActivityGroup title="Active" activities={activeActivities} onSelect={selectActivity} />
+        <ActivityGroup title="Archived" activities={archivedActivities} onSelect={selectActivity} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader title="Activities" hasBackButton>
+          <IconButton icon="add" label="New activity" onPress={createSheet.open} />
+        </ScreenHeader>
+      }
+    >
+      <QueryView query={query} skeletonHeights={[200]}>
+        {renderActivities}
+      </QueryView>
+      <Sheet isOpen={createSheet.isOpen} onClose={createSheet.close} title="New activity">
+        <ActivityNameForm
+          submitLabel="Add activity"
+          onSubmit={createAction.run}
+          onCancel={createSheet.close}
+        />
+      </Sheet>
+      {selectedActivity && (
+        <ActivitySheet
+          isOpen={editSheet.isOpen}
+          onClose={editSheet.close}
+          activity={selectedActivity}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

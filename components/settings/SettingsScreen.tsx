@@ -1,0 +1,50 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackupSection } from '@/components/backup/BackupSection';
+import { EraseSection } from '@/components/backup/EraseSection';
+import { Grid } from '@/components/common/Grid';
+import { ScrollScreen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SPACING } from '@/constants/theme';
+import { useLayoutSize } from '@/hooks/useLayout';
+
+import { AboutSection } from './AboutSection';
+import { RateSection } from './RateSection';
+import { TrackingSection } from './TrackingSection';
+
+const SECTION_GAP = 20;
+
+function SectionColumn({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.column}>
+      {Children.map(children, (section) => (
+        <View style={styles.section}>{section}</View>
+      ))}
+    </View>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const isCompact = useLayoutSize() === 'compact';
+  return (
+    <ScrollScreen header={<ScreenHeader title="Settings" hasBackButton={isCompact} />}>
+      <Grid columnCount={isCompact ? 1 : 2} gap={SECTION_GAP}>
+        <SectionColumn>
+          <RateSection />
+          <TrackingSection />
+        </SectionColumn>
+        <SectionColumn>
+          <BackupSection />
+          <AboutSection />
+          <EraseSection />
+        </SectionColumn>
+      </Grid>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SECTION_GAP },
+  section: { gap: SPACING.sm },
+});

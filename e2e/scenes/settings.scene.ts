@@ -1,0 +1,47 @@
+import { test } from '../support/sceneFixtures';
+
+test('settings', async ({ app, capture }) => {
+  await app.open('/settings?scenario=sample');
+  await capture('settings-top');
+  await app.getText(/^Version /).scrollIntoViewIfNeeded();
+  await capture('settings-bottom');
+  await app.pressButton(/^Default hourly rate, /);
+  await capture('default-rate-open');
+  await app.closeSheet();
+  await app.pressButton(/^Currency, /);
+  await capture('currency-list');
+  await app.fillField('Search currencies', 'doubloon');
+  await capture('currency-no-results');
+  await app.closeSheet();
+  await app.pressButton(/^Week starts on, /);
+  await capture('week-start-open');
+  await app.closeSheet();
+  await app.pressButton('Activities');
+  await capture('activities-sample');
+  await app.pressButton(/^Coding, /);
+  await capture('activity-used');
+  await app.pressButton('Rename');
+  await app.fillField('Activity name', '');
+  await app.pressButton('Save name');
+  await capture('activity-invalid');
+});
+
+test('the first activity', async ({ app, capture }) => {
+  await app.open('/settings/activities');
+  await capture('activities-empty');
+  await app.pressButton('Create an activity');
+  await app.fillField('Activity name', 'Research');
+  await capture('activity-new');
+  await app.pressButton('Add activity');
+  await app.pressButton('Research, Not used');
+  await capture('activity-unused');
+});
+
+test('other states', async ({ app, capture }) => {
+  await app.open('/settings/activities?scenario=extreme');
+  await capture('activities-extreme');
+  await app.open('/settings/activities?storage=unreadable');
+  await capture('activities-error');
+  await app.open('/unknown');
+  await capture('not-found-open');
+});
