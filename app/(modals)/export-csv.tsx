@@ -1,0 +1,1 @@
+export { ExportCsvScreen as default } from '@/components/csv/ExportCsvScreen';

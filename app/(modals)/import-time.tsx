@@ -1,0 +1,1 @@
+export { ImportTimeScreen as default } from '@/components/csv/ImportTimeScreen';

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '@/contexts/LocaleContext';
+import type { DateRange } from '@/domain/dateRange';
+import { formatDuration } from '@/utils/durationFormat';
+
+import { SummaryCard } from './SummaryCard';
+
+interface EntrySummaryCardProps {
+  caption: string;
+  range: DateRange;
+  totals: { entryCount: number; durationMs: number; costMinor: number };
+  children?: ReactNode;
+}
+
+export function EntrySummaryCard({ totals, ...cardProps }: EntrySummaryCardProps): ReactNode {
+  const { formatCount, formatMoney } = useFormatter();
+  return (
+    <SummaryCard
+      {...cardProps}
+      headline={formatCount(totals.entryCount, 'entry', 'entries')}
+      figures={[
+        { label: 'Time', value: formatDuration(totals.durationMs) },
+        { label: 'Time cost', value: formatMoney(totals.costMinor) },
+      ]}
+    />
+  );
+}

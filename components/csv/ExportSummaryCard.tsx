@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/common/Notice';
+import { useFormatter } from '@/contexts/LocaleContext';
+import type { ExportSummary } from '@/database/csvExport';
+import type { ExportKind } from '@/domain/csv/exportFormat';
+
+import { EntrySummaryCard } from './EntrySummaryCard';
+import { SummaryCard } from './SummaryCard';
+
+const CAPTION = 'In this file';
+
+const ROW_MESSAGES: Record<ExportKind, string> = {
+  time: 'One row per entry, with its project, activity, note, hours and cost.',
+  money: 'A shared expense has one row for each of its projects.',
+};
+const EMPTY_MESSAGES: Record<ExportKind, string> = {
+  time: 'No time is logged in this period.',
+  money: 'No money is logged in this period.',
+};
+
+export function countExportRows(summary: ExportSummary, kind: ExportKind): number {
+  return kind === 'time' ? summary.entryCount : summary.allocationCount;
+}
+
+interface ExportSummaryCardProps {
+  kind: ExportKind;
+  summary: ExportSummary;
+}
+
+export function ExportSummaryCard({ kind, summary }: ExportSummaryCardProps): ReactNode {
+  const { formatCount, formatMoney } = useFormatter();
+  const notice =
+    countExportRows(summary, kind) === 0 ? (
+      <Notice tone="warning" message={EMPTY_MESSAGES[kind]} />
+    ) : (
+      <Notice tone="neutral" message={ROW_MESSAGES[kind]} />
+    );
+
+  if (kind === 'time') {
+    return (
+      <EntrySummaryCard caption={CAPTION} range={summary.range} totals={summary}>
+        {notice}
+      </EntrySummaryCard>
+    );
+  }
+  return (
+    <SummaryCard
+      caption={CAPTION}
+      range={summary.range}
+      headline={formatCount(summary.allocationCount, 'row')}
+      figures={[
+        { label: 'Income', value: formatMoney(summary.incomeMinor) },
+        { label: 'Expenses', value: formatMoney(summary.expenseMinor) },
+      ]}
+    >
+      {notice}
+    </SummaryCard>
+  );
+}

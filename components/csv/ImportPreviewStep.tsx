@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { RowGroup } from '@/components/common/RowGroup';
+import { TextButton } from '@/components/common/TextButton';
+import { FormLayout } from '@/components/form/FormLayout';
+import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { useFormatter } from '@/contexts/LocaleContext';
+import type { ImportOptions } from '@/domain/csv/fileConventions';
+import type { ImportTask, PreviewStep } from '@/hooks/useImportFlow';
+import type { ImportPreview } from '@/services/csv/importTime';
+
+import { ImportDetails } from './ImportDetails';
+import { MappingSection } from './MappingSection';
+import { PreviewSummary } from './PreviewSummary';
+import { QuestionSection } from './QuestionSection';
+import { SampleEntries } from './SampleEntries';
+
+interface ImportPreviewStepProps {
+  step: PreviewStep;
+  task: ImportTask | null;
+  onChooseFile: () => void;
+  onChangeOptions: (options: ImportOptions) => void;
+  onImport: (preview: ImportPreview) => void;
+}
+
+export function ImportPreviewStep({
+  step,
+  task,
+  onChooseFile,
+  onChangeOptions,
+  onImport,
+}: ImportPreviewStepProps): ReactNode {
+  const { formatCount, formatPercent } = useFormatter();
+  const { table, options, outcome } = step;
+  const preview = 'question' in outcome ? null : outcome;
+  const entryCount = preview?.totals.entryCount ?? 0;
+
+  function getButtonLabel(): string {
+    if (task) return `Checking… ${formatPercent(Math.floor(task.fraction * 100))}`;
+    return entryCount === 0 ? 'Import' : `Import ${formatCount(entryCount, 'entry', 'entries')}`;
+  }
+
+  return (
+    <FormLayout
+      title="Check the import"
+      isDirty={step.isCorrected}
+      footer={
+        <Button
+          label={getButtonLabel()}
+          isBusy={task !== null}
+          isDisabled={task !== null || entryCount === 0}
+          onPress={() => preview && onImport(preview)}
+        />
+      }
+    >
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_MS)}
+        style={[styles.content, task && styles.locked]}
+      >
+        <RowGroup>
+          <ListRow
+            label={table.fileName}
+            detail={formatCount(table.rows.length + table.malformedRows.length, 'row')}
+            leading={<IconTile icon="document-text-outline" />}
+            trailing={
+              <TextButton label="Change" accessibilityLabel="Change file" onPress={onChooseFile} />
+            }
+          />
+        </RowGroup>
+        {'question' in outcome ? (
+          <QuestionSection
+            question={outcome.question}
+            onAnswer={(answer) => onChangeOptions({ ...options, ...answer })}
+          />
+        ) : (
+          <>
+            <PreviewSummary preview={outcome} />
+            <ImportDetails preview={outcome} />
+            <SampleEntries entries={outcome.entries} />
+          </>
+        )}
+        <MappingSection step={step} onChangeOptions={onChangeOptions} />
+      </Animated.View>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  locked: { pointerEvents: 'none' },
+});

@@ -1,0 +1,110 @@
+import { getDayStart } from '@/domain/calendarDate';
+import type { MoneyExportRecord, TimeExportRecord } from '@/domain/csv/exportFormat';
+import type { DateRange } from '@/domain/dateRange';
+import type { SqlParameters, SqlReader } from '@/types/database';
+
+import { getPeriodRange, type PeriodQuery } from './reports/periodRange';
+
+interface TimeExportSums {
+  entryCount: number;
+  durationMs: number;
+  costMinor: number;
+}
+
+interface MoneyExportSums {
+  allocationCount: number;
+  incomeMinor: number;
+  expenseMinor: number;
+}
+
+/** What the two files would contain. Unlike a report, it counts each entry whole. */
+export interface ExportSummary extends TimeExportSums, MoneyExportSums {
+  range: DateRange;
+}
+
+const ENTRIES_IN_RANGE = 'completed_time_entries WHERE start_ms >= $startMs AND start_ms < $endMs';
+const DATE_IN_RANGE = 'date BETWEEN $startDate AND $endDate';
+
+function getInstantBounds({ startDate, endDate }: DateRange): SqlParameters {
+  return { $startMs: getDayStart(startDate).getTime(), $endMs: getDayStart(endDate, 1).getTime() };
+}
+
+function getDateBounds({ startDate, endDate }: DateRange): SqlParameters {
+  return { $startDate: startDate, $endDate: endDate };
+}
+
+export async function loadExportSummary(
+  reader: SqlReader,
+  query: PeriodQuery,
+): Promise<ExportSummary> {
+  const range = await getPeriodRange(reader, query);
+  const [sums] = await reader.getAll<TimeExportSums & MoneyExportSums>(
+    `SELECT * FROM (
+       SELECT count(*) AS entryCount, total(end_ms - start_ms - paused_ms) AS durationMs,
+         total(cost_minor) AS costMinor
+       FROM ${ENTRIES_IN_RANGE}
+     ), (
+       SELECT count(*) AS allocationCount,
+         total(amount_minor) FILTER (WHERE type = 'income') AS incomeMinor,
+         total(amount_minor) FILTER (WHERE type = 'expense') AS expenseMinor
+       FROM allocations WHERE type IN ('expense', 'income') AND ${DATE_IN_RANGE}
+     )`,
+    { ...getInstantBounds(range), ...getDateBounds(range) },
+  );
+  if (!sums) throw new Error('The export summary query returned no row');
+  return { ...sums, range };
+}
+
+/** Returns the ids of the entries that start in `range`, oldest first. */
+export async function listEntryIds(reader: SqlReader, range: DateRange): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT id FROM ${ENTRIES_IN_RANGE} ORDER BY start_ms`,
+    getInstantBounds(range),
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Returns the ids of the transactions in `range`, oldest first. */
+export async function listTransactionIds(reader: SqlReader, range: DateRange): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT id FROM transactions WHERE ${DATE_IN_RANGE} ORDER BY date, created_at_ms, id`,
+    getDateBounds(range),
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Returns one record per entry, in the order of `entryIds`. */
+export function listTimeExportRecords(
+  reader: SqlReader,
+  entryIds: string[],
+): Promise<TimeExportRecord[]> {
+  return reader.getAll(
+    `SELECT project.name AS projectName, activity.name AS activityName, entry.note,
+       entry.start_ms AS startMs, entry.end_ms AS endMs, entry.paused_ms AS pausedMs, entry.source,
+       entry.rate_snapshot_minor AS rateSnapshotMinor, entry.cost_minor AS costMinor
+     FROM json_each(?) AS selected
+     JOIN time_entries AS entry ON entry.id = selected.value
+     JOIN projects AS project ON project.id = entry.project_id
+     JOIN activities AS activity ON activity.id = entry.activity_id
+     ORDER BY selected.key`,
+    [JSON.stringify(entryIds)],
+  );
+}
+
+/** Returns one record per allocation, in the order of `transactionIds`. */
+export function listMoneyExportRecords(
+  reader: SqlReader,
+  transactionIds: string[],
+): Promise<MoneyExportRecord[]> {
+  return reader.getAll(
+    `SELECT transactions.id, transactions.type, transactions.date, transactions.category,
+       transactions.note, transactions.amount_minor AS amountMinor, project.name AS projectName,
+       allocation.share_bp AS shareBp, allocation.amount_minor AS allocatedMinor
+     FROM json_each(?) AS selected
+     JOIN transactions ON transactions.id = selected.value
+     JOIN allocations AS allocation ON allocation.transaction_id = transactions.id
+     JOIN projects AS project ON project.id = allocation.project_id
+     ORDER BY selected.key, allocation.position`,
+    [JSON.stringify(transactionIds)],
+  );
+}

@@ -1,0 +1,125 @@
+import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+
+import { addCalendarDays } from '../calendarDate';
+import {
+  type EntrySpan,
+  findSpanError,
+  getEntryDurationMs,
+  timeEntryFieldsSchema,
+} from '../timeEntry';
+import { validateInput, ValidationError } from '../validation';
+import type { DateOrder } from './dateCell';
+import { type DurationUnit, parseDuration } from './durationCell';
+import type { FileConventions } from './fileConventions';
+import { createCellError } from './rowErrors';
+import type { ParsedDate, ParsedRow, RowDetails } from './rowParser';
+import { getInstant } from './timeCell';
+
+/** A valid entry whose project and activity are still names. */
+export type EntryDraft = RowDetails & EntrySpan;
+
+/** A valid row with a date and a length, but no time of day. */
+export interface UntimedDraft extends RowDetails {
+  date: string;
+  /** The duration plus the paused time. */
+  spanMs: number;
+  pausedMs: number;
+}
+
+const ORDER_EXPECTATIONS: Record<DateOrder, string> = {
+  dayFirst: 'a valid date with the day first',
+  monthFirst: 'a valid date with the month first',
+};
+
+const instantsSchema = timeEntryFieldsSchema.pick({ startMs: true, endMs: true });
+
+function assertValidSpan(span: EntrySpan): void {
+  if (span.endMs === span.startMs) throw new ValidationError('The duration is zero');
+  const error = findSpanError(span);
+  if (error) throw new ValidationError(error.message);
+}
+
+/** Throws a ValidationError when `span` is not valid for an entry. */
+export function createDraft(details: RowDetails, span: EntrySpan): EntryDraft {
+  assertValidSpan(span);
+  const { startMs, endMs } = validateInput(instantsSchema, span);
+  const { line, projectName, activityName, note } = details;
+  return { line, projectName, activityName, note, startMs, endMs, pausedMs: span.pausedMs };
+}
+
+function selectDate({ cell, candidates }: ParsedDate, dateOrder: DateOrder): string {
+  const date = candidates[dateOrder];
+  if (date === null) throw createCellError(cell, ORDER_EXPECTATIONS[dateOrder]);
+  return date;
+}
+
+function requireDuration(cell: string, unit: DurationUnit): number {
+  const durationMs = parseDuration(cell, unit);
+  if (durationMs === null) throw createCellError(cell, 'a duration such as 1:30 or 1.5');
+  return durationMs;
+}
+
+/** Returns `instantMs` and, in the hour that repeats when the clocks go back, its repetition. */
+function listOccurrences(instantMs: number): number[] {
+  const laterMs = instantMs + HOUR_MS;
+  const isRepeated = new Date(laterMs).getHours() === new Date(instantMs).getHours();
+  return isRepeated ? [instantMs, laterMs] : [instantMs];
+}
+
+/** A local time in the repeated hour has two instants. The row's duration selects between them. */
+function resolveRepeatedHour(span: EntrySpan, durationCell: string, unit: DurationUnit): EntrySpan {
+  const startsMs = listOccurrences(span.startMs);
+  const endsMs = listOccurrences(span.endMs);
+  if (startsMs.length === 1 && endsMs.length === 1) return span;
+  const durationMs = parseDuration(durationCell, unit);
+  if (durationMs === null) return span;
+  const matchingSpan = startsMs
+    .flatMap((startMs) => endsMs.map((endMs) => ({ ...span, startMs, endMs })))
+    .find((candidate) => Math.abs(getEntryDurationMs(candidate) - durationMs) <= MINUTE_MS);
+  return matchingSpan ?? span;
+}
+
+function describeMissingTime({ start, end }: ParsedRow): string {
+  if (start.time) return 'There is no end time and no duration';
+  return end.time ? 'There is no start time and no duration' : 'There is no duration';
+}
+
+/** Determines when `row` started and ended, or throws a ValidationError with the reason. */
+export function resolveRow(
+  row: ParsedRow,
+  conventions: FileConventions,
+): EntryDraft | UntimedDraft {
+  const { start, end, durationCell, pausedCell } = row;
+  const { dateOrder, durationUnit, pausedUnit, hasStartTimes, hasRunningTimers } = conventions;
+  if (!start.date) throw new ValidationError('There is no date');
+  const date = selectDate(start.date, dateOrder);
+  const endDate = end.date ? selectDate(end.date, dateOrder) : date;
+  const pausedMs = pausedCell ? requireDuration(pausedCell, pausedUnit) : 0;
+
+  if (start.time && end.time) {
+    const startMs = getInstant(date, start.time);
+    let span = { startMs, endMs: getInstant(endDate, end.time), pausedMs };
+    if (start.time.utcOffsetMs === null)
+      span = resolveRepeatedHour(span, durationCell, durationUnit);
+    if (!end.date && span.endMs < span.startMs) {
+      span.endMs = getInstant(addCalendarDays(date, 1), end.time);
+    }
+    return createDraft(row, span);
+  }
+
+  if (start.time && hasRunningTimers) {
+    throw new ValidationError('There is no stop time. The timer was still running');
+  }
+  if (!durationCell) throw new ValidationError(describeMissingTime(row));
+  const spanMs = requireDuration(durationCell, durationUnit) + pausedMs;
+  if (start.time && hasStartTimes) {
+    const startMs = getInstant(date, start.time);
+    return createDraft(row, { startMs, endMs: startMs + spanMs, pausedMs });
+  }
+  if (end.time) {
+    const endMs = getInstant(endDate, end.time);
+    return createDraft(row, { startMs: endMs - spanMs, endMs, pausedMs });
+  }
+  assertValidSpan({ startMs: 0, endMs: spanMs, pausedMs });
+  return { ...row, date, spanMs, pausedMs };
+}

@@ -1,0 +1,63 @@
+import {
+  listEntryIds,
+  listMoneyExportRecords,
+  listTimeExportRecords,
+  listTransactionIds,
+} from '@/database/csvExport';
+import {
+  type ExportColumns,
+  type ExportKind,
+  type ExportLocale,
+  formatHeaderLine,
+  formatRecordLines,
+  MONEY_COLUMNS,
+  TIME_COLUMNS,
+} from '@/domain/csv/exportFormat';
+import type { DateRange } from '@/domain/dateRange';
+import type { SqlReader } from '@/types/database';
+
+import { type ProgressListener, runInBatches } from '../batchRunner';
+import type { ServiceContext } from '../serviceContext';
+
+interface CsvExportRequest {
+  kind: ExportKind;
+  range: DateRange;
+  /** The device's decimal separator. */
+  decimalSeparator: string;
+}
+
+/** Writes the time entries or the money of a range to a CSV file, and opens the share sheet. */
+export async function exportCsv(
+  context: ServiceContext,
+  { kind, range, decimalSeparator }: CsvExportRequest,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const locale: ExportLocale = {
+    currency: context.settingsStore.getSettings().currency,
+    decimalSeparator: decimalSeparator === ',' ? ',' : '.',
+  };
+
+  async function formatFile<ExportRecord>(
+    columns: ExportColumns<ExportRecord>,
+    listIds: (reader: SqlReader, range: DateRange) => Promise<string[]>,
+    listRecords: (reader: SqlReader, ids: string[]) => Promise<ExportRecord[]>,
+  ): Promise<string> {
+    const chunks = [formatHeaderLine(columns, locale)];
+    await context.database.read(async (reader) =>
+      runInBatches(
+        await listIds(reader, range),
+        async (ids) =>
+          chunks.push(formatRecordLines(columns, await listRecords(reader, ids), locale)),
+        onProgress,
+      ),
+    );
+    return chunks.join('');
+  }
+
+  const content =
+    kind === 'time'
+      ? await formatFile(TIME_COLUMNS, listEntryIds, listTimeExportRecords)
+      : await formatFile(MONEY_COLUMNS, listTransactionIds, listMoneyExportRecords);
+  const name = `worthwhile-${kind}-${range.startDate}-to-${range.endDate}.csv`;
+  await context.fileTransfer.shareFile({ name, format: 'csv', content });
+}

@@ -1,0 +1,149 @@
+import { v4 as createUuid } from 'uuid';
+
+import { MAX_ACTIVITY_NAME_LENGTH, MAX_PROJECT_NAME_LENGTH } from '@/constants/limits';
+import { listActivities } from '@/database/activities';
+import { listProjects } from '@/database/projects';
+import { type EntryIdentity, listEntriesStartingAt } from '@/database/timeImport';
+import { type Activity, activitySchema } from '@/domain/activity';
+import type { EntryDraft } from '@/domain/csv/entryDraft';
+import {
+  createNameResolver,
+  type NameResolver,
+  type ShortenedName,
+} from '@/domain/csv/nameResolver';
+import {
+  getEffectiveRate,
+  type Project,
+  projectSchema,
+  selectProjectColor,
+} from '@/domain/project';
+import type { Settings } from '@/domain/settings';
+import { calculateTimeCost } from '@/domain/timeCost';
+import { getEntryDurationMs } from '@/domain/timeEntry';
+import { validateInput } from '@/domain/validation';
+import type { SqlReader } from '@/types/database';
+
+import { type ProgressListener, runInBatches } from '../batchRunner';
+
+export interface PlannedEntry {
+  draft: EntryDraft;
+  project: Project;
+  activity: Activity;
+}
+
+export interface ImportTotals {
+  entryCount: number;
+  durationMs: number;
+  costMinor: number;
+  /** Infinite while `entryCount` is 0. */
+  firstStartMs: number;
+  lastStartMs: number;
+}
+
+/** What an import would add to the current data. */
+export interface ImportPlan {
+  entries: PlannedEntry[];
+  duplicates: PlannedEntry[];
+  totals: ImportTotals;
+  newProjects: Project[];
+  newActivities: Activity[];
+  shortenedNames: ShortenedName[];
+}
+
+function createProjectResolver(projects: Project[]): NameResolver<Project> {
+  const nowMs = Date.now();
+  const usedColors = projects.map((project) => project.color);
+  const activeFirst = [...projects].sort(
+    (first, second) => Number(second.status === 'active') - Number(first.status === 'active'),
+  );
+  return createNameResolver(activeFirst, MAX_PROJECT_NAME_LENGTH, (name) => {
+    const color = selectProjectColor(usedColors);
+    usedColors.push(color);
+    return validateInput(projectSchema, {
+      id: createUuid(),
+      name,
+      color,
+      hourlyRateMinor: null,
+      monthlyBudgetMinutes: null,
+      status: 'active',
+      createdAtMs: nowMs,
+      updatedAtMs: nowMs,
+    });
+  });
+}
+
+function createActivityResolver(activities: Activity[]): NameResolver<Activity> {
+  return createNameResolver(activities, MAX_ACTIVITY_NAME_LENGTH, (name) =>
+    validateInput(activitySchema, { id: createUuid(), name, archived: false }),
+  );
+}
+
+function getDuplicateKey({ projectId, activityId, startMs, endMs }: EntryIdentity): string {
+  return `${startMs} ${endMs} ${projectId} ${activityId}`;
+}
+
+function addToTotals(totals: ImportTotals, draft: EntryDraft, rateMinor: number): void {
+  const durationMs = getEntryDurationMs(draft);
+  totals.entryCount += 1;
+  totals.durationMs += durationMs;
+  totals.costMinor += calculateTimeCost(durationMs, rateMinor);
+  totals.firstStartMs = Math.min(totals.firstStartMs, draft.startMs);
+  totals.lastStartMs = Math.max(totals.lastStartMs, draft.startMs);
+}
+
+/** Matches the names in `drafts` to projects and activities, and separates the duplicates. */
+export async function planImport(
+  reader: SqlReader,
+  drafts: EntryDraft[],
+  settings: Settings,
+  onProgress?: ProgressListener,
+): Promise<ImportPlan> {
+  const projects = createProjectResolver(await listProjects(reader));
+  const activities = createActivityResolver(await listActivities(reader));
+  const entries: PlannedEntry[] = [];
+  const duplicates: PlannedEntry[] = [];
+  const totals = {
+    entryCount: 0,
+    durationMs: 0,
+    costMinor: 0,
+    firstStartMs: Infinity,
+    lastStartMs: -Infinity,
+  };
+
+  async function planBatch(batch: EntryDraft[]): Promise<void> {
+    const startsMs = batch.map((draft) => draft.startMs);
+    // Project names are not unique, so a stored entry's project is also resolved by name.
+    const storedKeys = new Set(
+      (await listEntriesStartingAt(reader, startsMs)).map((entry) =>
+        getDuplicateKey({ ...entry, projectId: projects.resolveName(entry.projectName).id }),
+      ),
+    );
+    for (const draft of batch) {
+      const { startMs, endMs } = draft;
+      const project = projects.resolveName(draft.projectName);
+      const activity = activities.resolveName(draft.activityName);
+      const key = getDuplicateKey({
+        projectId: project.id,
+        activityId: activity.id,
+        startMs,
+        endMs,
+      });
+      if (storedKeys.has(key)) {
+        duplicates.push({ draft, project, activity });
+      } else {
+        entries.push({ draft, project, activity });
+        addToTotals(totals, draft, getEffectiveRate(project, settings));
+      }
+    }
+  }
+
+  await runInBatches(drafts, planBatch, onProgress);
+  return {
+    entries,
+    duplicates,
+    totals,
+    newProjects: projects.createdRecords,
+    newActivities: activities.createdRecords,
+    shortenedNames: [...projects.shortenedNames, ...activities.shortenedNames],
+  };
+}
