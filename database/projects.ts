@@ -1,7 +1,7 @@
 import type { Project } from '@/domain/project';
 import type { SqlReader, SqlWriter } from '@/types/database';
 
-import { insertRows, type Row, updateRow } from './rows';
+import { deleteRows, insertRows, type Row, updateRow } from './rows';
 
 const SELECT_PROJECTS = `
   SELECT id, name, color, hourly_rate_minor AS hourlyRateMinor,
@@ -45,4 +45,9 @@ export function insertProjects(writer: SqlWriter, projects: Project[]): Promise<
 
 export function updateProject(writer: SqlWriter, project: Project): Promise<void> {
   return updateRow(writer, 'projects', convertToRow(project));
+}
+
+/** Cascades to entries, sessions and releases. Fails while a transaction or rule has a share. */
+export function deleteProjects(writer: SqlWriter, ids: string[]): Promise<void> {
+  return deleteRows(writer, 'projects', ids);
 }

@@ -8,8 +8,8 @@ export interface SampleProject {
   /** Relative share of the tracked entries. */
   entryWeight: number;
   tasks: [activity: ActivityName, note: string][];
-  /** A payout on this day of each month that grows from the first to the last amount. */
-  payout: { note: string; dayOfMonth: number; firstAmount: number; lastAmount: number };
+  /** A weekly payout that grows over the year. Amounts are major units; weekday 0 is Sunday. */
+  payout: { note: string; weekday: number; firstAmount: number; lastAmount: number };
   releases: [daysAgo: number, version: string, whatShipped: string, why: string][];
 }
 
@@ -26,7 +26,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
       ['Marketing', 'Launch post'],
       ['Support', 'Reply to reviews'],
     ],
-    payout: { note: 'App Store payout', dayOfMonth: 1, firstAmount: 520, lastAmount: 3420 },
+    payout: { note: 'App Store payout', weekday: 4, firstAmount: 40, lastAmount: 980 },
     releases: [
       [245, '1.8', 'Export to PDF and ePub.', 'Writers could finish a book without leaving.'],
       [122, '2.0', 'A new editor with focus mode.', 'Featured in a productivity round-up.'],
@@ -37,7 +37,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
   },
   {
     name: 'Trailmark',
-    monthlyBudgetHours: 16,
+    monthlyBudgetHours: 10,
     entryWeight: 7,
     tasks: [
       ['Coding', 'Offline map tiles'],
@@ -46,7 +46,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
       ['Design', 'Onboarding screens'],
       ['Marketing', 'Beta invitations'],
     ],
-    payout: { note: 'Early access', dayOfMonth: 1, firstAmount: 20, lastAmount: 340 },
+    payout: { note: 'Early access', weekday: 1, firstAmount: 5, lastAmount: 90 },
     releases: [
       [64, '0.8 beta', 'Route recording with elevation.', 'First build that works on a real hike.'],
       [9, '0.9 beta', 'Offline maps for three regions.', 'Testers lose signal on most trails.'],
@@ -61,7 +61,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
       ['Support', ''],
       ['Marketing', 'Comparison page'],
     ],
-    payout: { note: 'Subscriptions', dayOfMonth: 5, firstAmount: 410, lastAmount: 1180 },
+    payout: { note: 'Subscriptions', weekday: 2, firstAmount: 70, lastAmount: 330 },
     releases: [
       [230, '1.6', 'Checks from three regions.', 'Ended the false alarms at night.'],
       [24, '1.7', 'Public status pages.', 'Each page links back to Pingbird.'],
@@ -75,7 +75,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
       ['Design', 'Weather set'],
       ['Marketing', 'Preview images'],
     ],
-    payout: { note: 'Marketplace payout', dayOfMonth: 8, firstAmount: 190, lastAmount: 290 },
+    payout: { note: 'Marketplace payout', weekday: 2, firstAmount: 40, lastAmount: 75 },
     releases: [],
   },
 ];

@@ -56,10 +56,10 @@ function addEntries({ builder, random, dates, projects }: Sample, nowMs: number)
 
 function addIncome(sample: Sample): void {
   for (const { record, payout } of sample.projects) {
-    const dates = listMonthlyDates(sample, payout.dayOfMonth);
-    const monthlyGrowth = (payout.lastAmount - payout.firstAmount) / (dates.length - 1);
-    dates.forEach((date, monthIndex) => {
-      const trendAmount = payout.firstAmount + monthlyGrowth * monthIndex;
+    const dates = sample.dates.filter((date) => getDayStart(date).getDay() === payout.weekday);
+    const weeklyGrowth = (payout.lastAmount - payout.firstAmount) / (dates.length - 1);
+    dates.forEach((date, weekIndex) => {
+      const trendAmount = payout.firstAmount + weeklyGrowth * weekIndex;
       sample.builder.addTransaction(date, {
         type: 'income',
         amountMinor: Math.round(trendAmount * (0.88 + sample.random.nextFraction() / 4)) * 100,

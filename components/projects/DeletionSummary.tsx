@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { RowGroup } from '@/components/common/RowGroup';
+import { useFormatter } from '@/contexts/LocaleContext';
+import type { ProjectUsage } from '@/database/projectUsage';
+import { formatDuration } from '@/utils/durationFormat';
+
+/** Lists what a project's deletion removes and what it moves to other projects. */
+export function DeletionSummary({ usage }: { usage: ProjectUsage }): ReactNode {
+  const { formatCount, formatMoney, formatNumber } = useFormatter();
+  const rows = [
+    {
+      quantity: usage.entryCount,
+      label: formatCount(usage.entryCount, 'time entry', 'time entries'),
+      value: formatDuration(usage.durationMs),
+    },
+    { quantity: usage.incomeMinor, label: 'Income', value: formatMoney(usage.incomeMinor) },
+    {
+      quantity: usage.ownExpenseMinor,
+      label: 'Its own expenses',
+      value: formatMoney(usage.ownExpenseMinor),
+    },
+    { quantity: usage.releaseCount, label: 'Releases', value: formatNumber(usage.releaseCount) },
+  ].filter(({ quantity }) => quantity > 0);
+
+  return (
+    <>
+      {rows.length > 0 && (
+        <RowGroup>
+          {rows.map(({ label, value }) => (
+            <ListRow key={label} label={label} value={value} />
+          ))}
+        </RowGroup>
+      )}
+      {usage.sharedExpenseMinor > 0 && (
+        <Notice
+          tone="accent"
+          message={`${formatMoney(usage.sharedExpenseMinor)} of shared expenses moves to other projects.`}
+        />
+      )}
+    </>
+  );
+}
