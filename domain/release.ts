@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_VERSION_LENGTH } from '@/constants/limits';
+import { formatDate } from '@/utils/dateFormat';
 
 import { calendarDateSchema, instantSchema } from './calendarDate';
 import { createTextSchema, noteSchema } from './text';
@@ -16,3 +17,13 @@ export const releaseSchema = z.object({
 });
 
 export type Release = z.infer<typeof releaseSchema>;
+
+/** The values of the release form. */
+export const releaseInputSchema = releaseSchema.omit({ createdAtMs: true });
+
+export type ReleaseInput = z.infer<typeof releaseInputSchema>;
+
+/** Returns the version label, or the ship date when the label is empty. */
+export function getReleaseTitle({ version, shippedOn }: Release): string {
+  return version || formatDate(shippedOn);
+}
