@@ -35,6 +35,19 @@ export async function findTimeEntry(reader: SqlReader, id: string): Promise<Time
   return entry ?? null;
 }
 
+/** Returns the completed entry with the latest start, of one project or of all projects. */
+export async function findLatestTimeEntry(
+  reader: SqlReader,
+  projectId?: string,
+): Promise<TimeEntry | null> {
+  const [entry] = await reader.getAll<TimeEntry>(
+    `SELECT ${TIME_ENTRY_COLUMNS} FROM completed_time_entries AS entry
+     ${projectId ? 'WHERE entry.project_id = ?' : ''} ORDER BY entry.start_ms DESC LIMIT 1`,
+    projectId ? [projectId] : [],
+  );
+  return entry ?? null;
+}
+
 export function insertTimeEntries(writer: SqlWriter, entries: TimeEntry[]): Promise<void> {
   return insertRows(writer, 'time_entries', entries.map(convertToRow));
 }

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { MAX_ENTRY_SPAN_MS } from '@/constants/limits';
 
-import { instantSchema } from './calendarDate';
+import { getDayStart, instantSchema } from './calendarDate';
 import { hourlyRateMinorSchema } from './money';
+import { getEffectiveRate, type Project } from './project';
+import type { Settings } from './settings';
 import { noteSchema } from './text';
 import { calculateTimeCost } from './timeCost';
 
@@ -19,6 +21,13 @@ export function getEntryDurationMs({ startMs, endMs, pausedMs }: EntrySpan): num
 
 export function getEntryCostMinor(entry: EntrySpan & { rateSnapshotMinor: number }): number {
   return calculateTimeCost(getEntryDurationMs(entry), entry.rateSnapshotMinor);
+}
+
+/** Returns an unpaused span of the same duration that starts on `date` at the same clock time. */
+export function copySpanToDate(span: EntrySpan, date: string): EntrySpan {
+  const start = new Date(span.startMs);
+  const startMs = getDayStart(date).setHours(start.getHours(), start.getMinutes());
+  return { startMs, endMs: startMs + getEntryDurationMs(span), pausedMs: 0 };
 }
 
 /** Returns the rule that `span` breaks and the field at fault, or null when it is valid. */
@@ -61,3 +70,21 @@ export type TimeEntry = z.infer<typeof timeEntrySchema>;
 
 /** The one entry that has no end yet. It takes its rate when it stops. */
 export type RunningTimer = Pick<TimeEntry, 'id' | 'projectId' | 'activityId' | 'startMs' | 'note'>;
+
+export const timeEntryInputSchema = timeEntryFieldsSchema
+  .omit({ id: true, source: true, rateSnapshotMinor: true, deepWorkId: true })
+  .superRefine(refineEntrySpan);
+
+/** The fields of an entry that the user edits. */
+export type TimeEntryInput = z.infer<typeof timeEntryInputSchema>;
+
+/** A saved entry keeps its rate unless it moves to another project. */
+export function selectRateSnapshot(
+  savedEntry: TimeEntry | null,
+  project: Project,
+  settings: Pick<Settings, 'defaultHourlyRateMinor'>,
+): number {
+  return savedEntry?.projectId === project.id
+    ? savedEntry.rateSnapshotMinor
+    : getEffectiveRate(project, settings);
+}

@@ -1,14 +1,17 @@
 import { useRef, useState } from 'react';
 
+import { PAGE_SIZE } from '@/constants/paging';
 import { useServices } from '@/contexts/ServicesContext';
 import type { SqlReader } from '@/types/database';
 import type { PageRequest } from '@/types/paging';
 
 import { type QueryState, useQuery } from './useQuery';
 
-const PAGE_SIZE = 60;
-
 export interface PagedQueryState<Item> extends QueryState<Item[]> {
+  /** Identifies the filter for which `data` was loaded. */
+  dataFilterKey: string | undefined;
+  /** The database revision at which `data` was loaded. */
+  dataRevision: number | undefined;
   loadNextPage: () => void;
 }
 
@@ -50,5 +53,11 @@ export function usePagedQuery<Item, Filter>(
     if (query.data?.hasNextPage) setPageRequestCount(pageRequestCount + 1);
   }
 
-  return { ...query, data: query.data?.items, loadNextPage };
+  return {
+    ...query,
+    data: query.data?.items,
+    dataFilterKey: query.data?.filterKey,
+    dataRevision: query.data?.revision,
+    loadNextPage,
+  };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { MAX_FORM_WIDTH, SPACING } from '@/constants/theme';
 import { FormHostContext } from '@/contexts/FormHostContext';
 import { TabBarHeightContext } from '@/contexts/TabBarHeightContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import type { EditorPane } from '@/hooks/useEditorPane';
 import { useLayoutSize } from '@/hooks/useLayout';
 
@@ -16,10 +18,15 @@ const PANE_WIDTH = 400;
 interface SplitViewProps<Target> {
   pane: EditorPane<Target>;
   renderEditor: (target: Target) => ReactNode;
-  /** Fills the pane while no editor is open. */
+  /** Fills the pane while no editor is open. With null, the list takes the pane's width. */
   placeholder: ReactNode;
   /** The list's `Screen`. */
   children: ReactNode;
+}
+
+function BackInterceptor({ onBack }: { onBack: () => void }): null {
+  useBackHandler(onBack);
+  return null;
 }
 
 /**
@@ -36,12 +43,14 @@ export function SplitView<Target>({
   const insets = useSafeAreaInsets();
   const isWide = useLayoutSize() === 'wide';
   const paddingBottom = Math.max(insets.bottom, use(TabBarHeightContext), SPACING.lg);
+  const isFocused = useIsFocused();
   const isEditing = target !== null;
 
   return (
     <View style={styles.row}>
       <View style={isEditing && !isWide ? styles.hidden : styles.fill}>{children}</View>
-      {(isWide || isEditing) && (
+      {isEditing && isFocused && <BackInterceptor onBack={formHost.cancelForm} />}
+      {(isEditing || (isWide && placeholder !== null)) && (
         <View style={isWide ? styles.pane : styles.fill}>
           <Screen>
             <KeyboardAvoidingView

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,6 +13,9 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useContentPadding } from '@/hooks/useLayout';
 import type { PagedQueryState } from '@/hooks/usePagedQuery';
 import { groupItems } from '@/utils/collections';
+
+import { AnimatedCell, AreCellsAnimatedContext } from './AnimatedCell';
+import { useListTransition } from './useListTransition';
 
 interface DatedItem {
   id: string;
@@ -56,44 +59,54 @@ export function DayGroupedList<Item extends DatedItem>({
   const contentPadding = useContentPadding();
   const { formatDayHeading } = useFormatter();
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  const { items, isAnimating } = useListTransition(query, () =>
+    listRef.current?.prepareForLayoutAnimationRender(),
+  );
+
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.dataFilterKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={query.hasError ? [] : buildCells(query.data ?? [])}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
-      renderItem={({ item: cell }) =>
-        cell.type === 'heading' ? (
-          <SectionHeader title={formatDayHeading(cell.item.date)} style={styles.heading}>
-            <AppText variant="caption" color="textMuted" isTabular>
-              {formatDayTotal(cell.item)}
-            </AppText>
-          </SectionHeader>
-        ) : (
-          <View style={[styles.row, cell.isFirst && styles.first, cell.isLast && styles.last]}>
-            {!cell.isFirst && <Divider isInset />}
-            {renderRow(cell.item)}
+    <AreCellsAnimatedContext value={isAnimating}>
+      <FlashList
+        ref={listRef}
+        data={query.hasError ? [] : buildCells(items ?? [])}
+        keyExtractor={(cell) => cell.key}
+        getItemType={(cell) => cell.type}
+        renderItem={({ item: cell }) =>
+          cell.type === 'heading' ? (
+            <SectionHeader title={formatDayHeading(cell.item.date)} style={styles.heading}>
+              <AppText variant="caption" color="textMuted" isTabular>
+                {formatDayTotal(cell.item)}
+              </AppText>
+            </SectionHeader>
+          ) : (
+            <View style={[styles.row, cell.isFirst && styles.first, cell.isLast && styles.last]}>
+              {!cell.isFirst && <Divider isInset />}
+              {renderRow(cell.item)}
+            </View>
+          )
+        }
+        CellRendererComponent={AnimatedCell}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <QueryView query={query} skeletonHeights={[70, 70, 70]}>
+              {() => emptyState}
+            </QueryView>
           </View>
-        )
-      }
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={
-        <View style={styles.empty}>
-          <QueryView query={query} skeletonHeights={[70, 70, 70]}>
-            {() => emptyState}
-          </QueryView>
-        </View>
-      }
-      onEndReached={query.loadNextPage}
-      onEndReachedThreshold={1.5}
-      // Anchoring the visible rows would hide a record that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
-    />
+        }
+        onEndReached={query.loadNextPage}
+        onEndReachedThreshold={1.5}
+        // Anchoring the visible rows would hide a record that is added at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentPadding}
+      />
+    </AreCellsAnimatedContext>
   );
 }
 
