@@ -3,12 +3,23 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { openStorage } from '@/services/openStorage';
+import type { ServiceContext } from '@/services/serviceContext';
 import { logError } from '@/utils/logError';
 
 import { StorageErrorScreen } from './StorageErrorScreen';
 import { useAppFonts } from './useAppFonts';
 
 type StorageState = { status: 'opening' | 'open' } | { status: 'failed'; error: unknown };
+
+async function tryOpenStorage(services: ServiceContext): Promise<StorageState> {
+  try {
+    await openStorage(services);
+    return { status: 'open' };
+  } catch (error) {
+    logError(error);
+    return { status: 'failed', error };
+  }
+}
 
 /** Keeps the splash screen until the fonts have loaded and the storage has opened or failed. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
@@ -18,25 +29,22 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const isLaunching = !areFontsSettled || storage.status === 'opening';
 
   useEffect(() => {
-    if (storage.status !== 'opening') return;
-    openStorage(services).then(
-      () => setStorage({ status: 'open' }),
-      (error: unknown) => {
-        logError(error);
-        setStorage({ status: 'failed', error });
-      },
-    );
-  }, [services, storage.status]);
+    void tryOpenStorage(services).then(setStorage);
+  }, [services]);
 
   useEffect(() => {
     if (!isLaunching) SplashScreen.hide();
   }, [isLaunching]);
 
+  async function reopenStorage(): Promise<boolean> {
+    const nextStorage = await tryOpenStorage(services);
+    setStorage(nextStorage);
+    return nextStorage.status === 'open';
+  }
+
   if (isLaunching) return null;
   if (storage.status === 'failed') {
-    return (
-      <StorageErrorScreen error={storage.error} onRetry={() => setStorage({ status: 'opening' })} />
-    );
+    return <StorageErrorScreen error={storage.error} onRetry={reopenStorage} />;
   }
   return children;
 }
