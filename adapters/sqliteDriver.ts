@@ -4,6 +4,11 @@ import type { DatabaseDriver } from '@/types/database';
 
 const DATABASE_NAME = 'worthwhile.db';
 
+// iOS gives every failed deletion the same error code, so only the message identifies this case.
+function isMissingFileError(error: unknown): boolean {
+  return error instanceof Error && /Database .+ not found/.test(error.message);
+}
+
 export const sqliteDriver: DatabaseDriver = {
   async openConnection() {
     const database = await openDatabaseAsync(DATABASE_NAME);
@@ -14,5 +19,12 @@ export const sqliteDriver: DatabaseDriver = {
       close: () => database.closeAsync(),
     };
   },
-  deleteFile: () => deleteDatabaseAsync(DATABASE_NAME),
+  async deleteFile() {
+    try {
+      // This also deletes the -wal, -shm and -journal files.
+      await deleteDatabaseAsync(DATABASE_NAME);
+    } catch (error) {
+      if (!isMissingFileError(error)) throw error;
+    }
+  },
 };
