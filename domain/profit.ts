@@ -1,15 +1,15 @@
 import { HOUR_MS } from '@/constants/time';
 
 import { scaleHalfEven } from './rounding';
-import type { MoneyTotals, Totals } from './totals';
+import type { MoneyTotals, ProfitTotals, Totals } from './totals';
 
 // Amounts are returned in minor units.
 
-export function calculateCost(totals: Totals): number {
+export function calculateCost(totals: ProfitTotals): number {
   return totals.expenseMinor + totals.timeCostMinor;
 }
 
-export function calculateProfit(totals: Totals): number {
+export function calculateProfit(totals: ProfitTotals): number {
   return totals.incomeMinor - calculateCost(totals);
 }
 
@@ -18,7 +18,7 @@ export function calculateCashProfit(totals: MoneyTotals): number {
 }
 
 /** Returns the unrounded percentage, or null when the cost is 0. */
-export function calculateRoiPercent(totals: Totals): number | null {
+export function calculateRoiPercent(totals: ProfitTotals): number | null {
   const costMinor = calculateCost(totals);
   return costMinor === 0 ? null : (calculateProfit(totals) * 100) / costMinor;
 }
@@ -32,6 +32,6 @@ export function calculateEarnedPerHour(totals: Totals): number | null {
 }
 
 /** Returns the income still needed to cover the all-time cost, or 0 when it is covered. */
-export function calculateAmountToBreakEven(allTimeTotals: Totals): number {
+export function calculateAmountToBreakEven(allTimeTotals: ProfitTotals): number {
   return Math.max(0, calculateCost(allTimeTotals) - allTimeTotals.incomeMinor);
 }

@@ -49,16 +49,19 @@ CREATE TABLE time_entries (
   cost_minor INTEGER NOT NULL DEFAULT 0 CHECK (cost_minor >= 0),
   note TEXT NOT NULL,
   note_key TEXT NOT NULL,
-  deep_work_id TEXT REFERENCES deep_work_sessions,
+  deep_work_id TEXT REFERENCES deep_work_sessions ON DELETE SET NULL,
   CHECK (end_ms - start_ms - paused_ms > 0),
   CHECK (end_ms - start_ms <= 86400000),
   CHECK (end_ms IS NOT NULL OR (source = 'timer' AND cost_minor = 0))
 ) STRICT;
-CREATE INDEX time_entries_by_start ON time_entries (start_ms, end_ms, paused_ms, cost_minor);
+-- The columns after start_ms let reports sum an index without reading the table.
+CREATE INDEX time_entries_by_start ON time_entries (start_ms, cost_minor, end_ms, paused_ms);
 CREATE INDEX time_entries_by_project
-  ON time_entries (project_id, start_ms, end_ms, paused_ms, cost_minor);
+  ON time_entries (project_id, start_ms, cost_minor, end_ms, paused_ms);
 CREATE INDEX time_entries_by_activity
-  ON time_entries (activity_id, start_ms, end_ms, paused_ms, cost_minor, project_id);
+  ON time_entries (activity_id, start_ms, end_ms - start_ms - paused_ms);
+CREATE INDEX time_entries_by_project_activity
+  ON time_entries (project_id, activity_id, start_ms, end_ms - start_ms - paused_ms);
 CREATE UNIQUE INDEX time_entries_by_session
   ON time_entries (deep_work_id) WHERE deep_work_id IS NOT NULL;
 CREATE UNIQUE INDEX time_entries_running ON time_entries (source) WHERE end_ms IS NULL;
@@ -110,8 +113,9 @@ CREATE TABLE transactions (
   recurring_rule_id TEXT REFERENCES recurring_rules ON DELETE SET NULL,
   created_at_ms INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX transactions_by_date ON transactions (date, created_at_ms, id);
-CREATE INDEX transactions_by_category ON transactions (type, category_key, date, amount_minor);
+CREATE INDEX transactions_by_date ON transactions (date, created_at_ms, id, category_key, note_key);
+CREATE INDEX transactions_by_category
+  ON transactions (type, category_key, date, amount_minor, created_at_ms);
 CREATE INDEX transactions_by_rule
   ON transactions (recurring_rule_id) WHERE recurring_rule_id IS NOT NULL;
 
@@ -142,4 +146,5 @@ CREATE TABLE releases (
   created_at_ms INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX releases_by_project ON releases (project_id, shipped_on, created_at_ms);
+CREATE INDEX releases_by_date ON releases (shipped_on, created_at_ms, project_id, version);
 `;

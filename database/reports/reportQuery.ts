@@ -13,32 +13,24 @@ export interface TimeReportQuery extends ReportQuery {
 /** One value per bucket, in the order of `ReportQuery.buckets`, for each group id. */
 export type GroupedSeries<Value> = Map<string, Value[]>;
 
-export interface Grouping {
-  /** SQL table expression with one `id` row per group. */
-  table: string;
-  /** SQL expression for the group id of a summed row. */
-  idExpression: string;
+export interface RowFilter {
+  /** Zero or more conditions, each starting with `AND`. */
+  sql: string;
+  parameters: Record<`$${string}`, string>;
 }
 
-export const SINGLE_GROUP_ID = 'all';
-
-export const SINGLE_GROUP: Grouping = {
-  table: `(SELECT '${SINGLE_GROUP_ID}' AS id)`,
-  idExpression: `'${SINGLE_GROUP_ID}'`,
-};
-export const PROJECT_GROUPS: Grouping = { table: 'projects', idExpression: 'project_id' };
-export const ACTIVITY_GROUPS: Grouping = { table: 'activities', idExpression: 'activity_id' };
-
-/** Arranges rows that cover every group and bucket into one series per group. */
-export function collectSeries<Row extends { groupId: string; bucketIndex: number }, Value>(
-  rows: Row[],
-  getValue: (row: Row) => Value,
-): GroupedSeries<Value> {
-  const seriesByGroupId: GroupedSeries<Value> = new Map();
-  for (const row of rows) {
-    const series = seriesByGroupId.get(row.groupId) ?? [];
-    series[row.bucketIndex] = getValue(row);
-    seriesByGroupId.set(row.groupId, series);
+export function buildRowFilter({
+  projectId,
+  activityId,
+}: Omit<TimeReportQuery, 'buckets'>): RowFilter {
+  const filter: RowFilter = { sql: '', parameters: {} };
+  if (projectId) {
+    filter.sql += ' AND project_id = $projectId';
+    filter.parameters.$projectId = projectId;
   }
-  return seriesByGroupId;
+  if (activityId) {
+    filter.sql += ' AND activity_id = $activityId';
+    filter.parameters.$activityId = activityId;
+  }
+  return filter;
 }
