@@ -1,0 +1,90 @@
+import { Line } from '@shopify/react-native-skia';
+import { Fragment, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { CartesianChart, HorizontalBar } from 'victory-native';
+
+import { ChartEntrance } from '@/components/charts/ChartEntrance';
+import { useMeasuredSize } from '@/components/charts/useMeasuredSize';
+import { ZeroLine } from '@/components/charts/ZeroLine';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { RankedProject, RoiScale } from '@/domain/charts/roiRanking';
+import { getProjectColors } from '@/utils/projectColors';
+
+const BAR_HEIGHT = 16;
+const ROUNDED_END = { topRight: 5, bottomRight: 5 };
+/** The distances from the end of a truncated bar to its two diagonal gaps. */
+const TRUNCATION_GAP_OFFSETS = [14, 20];
+const TRUNCATION_GAP_SLANT = 5;
+
+interface RoiBarsProps extends Pick<ViewProps, 'style'> {
+  projects: RankedProject[];
+  scale: RoiScale;
+  dataKey: string;
+}
+
+function TruncationMark({ x, y }: { x: number; y: number }): ReactNode {
+  const { colors } = useTheme();
+  return TRUNCATION_GAP_OFFSETS.map((offset) => (
+    <Line
+      key={offset}
+      p1={{ x: x - offset + TRUNCATION_GAP_SLANT, y: y - BAR_HEIGHT }}
+      p2={{ x: x - offset - TRUNCATION_GAP_SLANT, y: y + BAR_HEIGHT }}
+      color={colors.cardBackground}
+      strokeWidth={2}
+    />
+  ));
+}
+
+/** One bar per project, each centred in an equal part of the height. */
+export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): ReactNode {
+  const theme = useTheme();
+  const [size, handleLayout] = useMeasuredSize();
+  const { minPercent, maxPercent } = scale;
+  const zeroFraction = -minPercent / (maxPercent - minPercent);
+  const data = projects.map(({ id, roiPercent }) => ({
+    id,
+    percent: Math.min(roiPercent ?? 0, maxPercent),
+  }));
+  return (
+    <View testID="plot" aria-hidden onLayout={handleLayout} style={style}>
+      {size && (
+        <ChartEntrance dataKey={dataKey} originX={zeroFraction * size.width}>
+          <CartesianChart
+            orientation="horizontal"
+            data={data}
+            xKey="id"
+            yKeys={['percent']}
+            explicitSize={size}
+            padding={{ left: 1, right: 1 }}
+            domain={{ x: [minPercent, maxPercent] }}
+            viewport={{ y: [-0.5, projects.length - 0.5] }}
+            yAxis={[{ lineWidth: 0 }]}
+            renderOutside={({ xScale }) => (
+              <ZeroLine start={{ x: xScale(0), y: 0 }} end={{ x: xScale(0), y: size.height }} />
+            )}
+          >
+            {({ points, chartBounds, yScale }) =>
+              projects.map(
+                ({ id, color, roiPercent }, index) =>
+                  roiPercent !== null && (
+                    <Fragment key={id}>
+                      <HorizontalBar
+                        points={points.percent.slice(index, index + 1)}
+                        chartBounds={chartBounds}
+                        barWidth={BAR_HEIGHT}
+                        roundedCorners={ROUNDED_END}
+                        color={getProjectColors(color, theme).solid}
+                      />
+                      {roiPercent > maxPercent && (
+                        <TruncationMark x={chartBounds.right} y={yScale(index)} />
+                      )}
+                    </Fragment>
+                  ),
+              )
+            }
+          </CartesianChart>
+        </ChartEntrance>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChartTooltip } from '@/components/charts/ChartTooltip';
+import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
+import { Touchable } from '@/components/common/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/contexts/LocaleContext';
+import type { RankedProject } from '@/domain/charts/roiRanking';
+import { calculateCost, calculateProfit } from '@/domain/profit';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+/** The bars are drawn between these two columns. */
+export const NAME_COLUMN_WIDTH = '40%';
+export const VALUE_COLUMN_WIDTH = '22%';
+
+interface RoiRowProps {
+  project: RankedProject;
+  height: number;
+  /** Null hides the tooltip. */
+  tooltipSide: 'above' | 'below' | null;
+  onPress: () => void;
+}
+
+export function RoiRow({ project, height, tooltipSide, onPress }: RoiRowProps): ReactNode {
+  const styles = useStyles();
+  const { formatPercent, formatShortMoney } = useFormatter();
+  const { name, roiPercent, breakEvenMinor } = project;
+  const roiText = formatPercent(roiPercent);
+  const breakEvenText = breakEvenMinor > 0 && `${formatShortMoney(breakEvenMinor)} to break even`;
+  const profitText = `Profit ${formatShortMoney(calculateProfit(project), { signed: true })}`;
+  const costText = `on a cost of ${formatShortMoney(calculateCost(project))}`;
+  return (
+    <View style={tooltipSide && styles.selected}>
+      <Touchable
+        aria-label={[name, `ROI ${roiText}`, breakEvenText].filter(Boolean).join(', ')}
+        accessibilityHint={`${profitText} ${costText}`}
+        onPress={onPress}
+        style={[styles.row, { height }]}
+      >
+        <AppText variant="label" weight="medium" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <FittedText
+          variant="label"
+          fullSizeLength={6}
+          color={roiPercent !== null && roiPercent < 0 ? 'negative' : 'text'}
+          style={styles.value}
+        >
+          {roiText}
+        </FittedText>
+        {breakEvenText && (
+          <AppText variant="micro" color="textMuted" numberOfLines={1} style={styles.breakEven}>
+            {breakEvenText}
+          </AppText>
+        )}
+      </Touchable>
+      {tooltipSide && (
+        <ChartTooltip
+          title={name}
+          figures={[profitText]}
+          notes={[costText]}
+          style={styles[tooltipSide]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  selected: { zIndex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  name: { width: NAME_COLUMN_WIDTH, paddingRight: SPACING.sm },
+  value: { width: VALUE_COLUMN_WIDTH, textAlign: 'right' },
+  // The background hides the zero line behind a long amount.
+  breakEven: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    paddingRight: SPACING.xs,
+    backgroundColor: colors.cardBackground,
+  },
+  above: { position: 'absolute', right: 0, bottom: '80%' },
+  below: { position: 'absolute', right: 0, top: '80%' },
+}));
