@@ -1,0 +1,261 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { relaunchApp } from '../renderApp';
+import { elapseMinutes, renderTrackerApp, renderWithSession } from '../trackerActions';
+import { advanceMinutes, readEntries, readLiveTracker, startTestSession } from '../trackerFixtures';
+import { fillField, flushUpdates, pressButton } from '../userActions';
+
+const BANNER_LABEL = 'Deep Work: Inkwell, Coding, until 9:50 AM';
+
+describe('running screen', () => {
+  test('reopens at launch with the remaining time', async () => {
+    const context = await renderWithSession();
+    advanceMinutes(20);
+
+    await relaunchApp(context);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('30:00');
+  });
+
+  test('reopens paused with the same remaining time', async () => {
+    const context = await renderWithSession();
+    await elapseMinutes(10);
+    await pressButton('Pause');
+    advanceMinutes(20);
+
+    await relaunchApp(context);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('40:00');
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  });
+
+  test('is reachable from the banner when the pointer is missing', async () => {
+    const context = await renderWithSession();
+    await context.keyValueStore.removeItem('trackerId');
+    await relaunchApp(context);
+
+    await pressButton(BANNER_LABEL);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('50:00');
+  });
+
+  test('closes for an unknown session id', async () => {
+    await renderTrackerApp({ url: '/deep-work?id=unknown' });
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  });
+
+  test('offers Try again after a failed load', async () => {
+    const { databaseDriver } = await renderWithSession();
+    await pressButton('Minimise');
+    databaseDriver.shouldFail = () => true;
+    await pressButton(BANNER_LABEL);
+    databaseDriver.clearFailure();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('50:00');
+  });
+
+  test('+10 min moves the planned end', async () => {
+    await renderWithSession();
+
+    await pressButton('+10 min');
+
+    expect(screen.getByText('of 60 min · ends 10:00 AM')).toBeOnTheScreen();
+  });
+
+  test('+10 min is disabled at 240 planned minutes', async () => {
+    await renderTrackerApp({
+      prepare: (context) => startTestSession(context, { plannedMinutes: 240 }),
+    });
+
+    expect(screen.getByRole('button', { name: '+10 min' })).toBeDisabled();
+  });
+
+  test('says until when a paused session blocks apps', async () => {
+    await renderWithSession();
+
+    await pressButton('Pause');
+
+    expect(screen.getByText('Apps stay blocked until 9:50 AM')).toBeOnTheScreen();
+  });
+
+  test('unblocks a paused session at its planned end', async () => {
+    const { blocker } = await renderWithSession();
+    await pressButton('Pause');
+
+    await elapseMinutes(50);
+
+    expect(blocker.isShielded).toBe(false);
+    expect(screen.getByText('Apps are unblocked until you resume')).toBeOnTheScreen();
+  });
+
+  test('shows the notice when the blocker fails', async () => {
+    const { blocker } = await renderWithSession();
+    blocker.failingMethods.add('scheduleEnd');
+
+    await pressButton('+10 min');
+
+    expect(screen.getByText(/^Blocking is off/)).toBeOnTheScreen();
+  });
+
+  test('Keep going continues a session with under a minute of focus', async () => {
+    const context = await renderWithSession();
+
+    await pressButton('End early');
+    await pressButton('Keep going');
+
+    expect(await readLiveTracker(context)).toMatchObject({ session: { state: 'running' } });
+    expect(context.blocker.isShielded).toBe(true);
+  });
+
+  test('asks to discard a session that expires paused with under a minute of focus', async () => {
+    const context = await renderWithSession();
+    await pressButton('Pause');
+    advanceMinutes(12 * 60);
+    await relaunchApp(context);
+
+    await pressButton('Discard');
+
+    expect(await readLiveTracker(context)).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  });
+});
+
+describe('minimised session', () => {
+  async function renderMinimizedSession() {
+    const context = await renderWithSession();
+    await elapseMinutes(20);
+    await pressButton('Minimise');
+    return context;
+  }
+
+  test('the banner shows the remaining time, the focused time and the cost', async () => {
+    await renderMinimizedSession();
+
+    expect(screen.getByText('30:00')).toBeOnTheScreen();
+    expect(screen.getByText('20m · $20.00 so far')).toBeOnTheScreen();
+  });
+
+  test('the banner pauses the session', async () => {
+    const context = await renderMinimizedSession();
+
+    await pressButton('Pause Deep Work');
+
+    expect(await readLiveTracker(context)).toMatchObject({ session: { state: 'paused' } });
+  });
+
+  test('stopping it from the project card opens the summary', async () => {
+    await renderMinimizedSession();
+
+    await pressButton('Stop tracking Inkwell');
+
+    expect(screen.getByText('Session ended early')).toBeOnTheScreen();
+  });
+
+  test('its completion opens the summary', async () => {
+    await renderMinimizedSession();
+
+    await elapseMinutes(30);
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
+  test('its summary waits until an open form closes', async () => {
+    await renderMinimizedSession();
+    await pressButton('Add');
+    await pressButton('Expense');
+
+    await elapseMinutes(30);
+    expect(screen.queryByText('Session complete')).toBeNull();
+
+    await pressButton('Close');
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
+  test('a tap on the alert opens the summary', async () => {
+    const { notifier } = await renderMinimizedSession();
+    advanceMinutes(30);
+
+    await act(() => notifier.emitTap('deepWorkEnd'));
+    await flushUpdates();
+
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+});
+
+describe('summary', () => {
+  async function renderSummary() {
+    const context = await renderWithSession();
+    await elapseMinutes(50);
+    return context;
+  }
+
+  test('shows the focused time and the cost', async () => {
+    await renderSummary();
+
+    expect(screen.getByText('50m')).toBeOnTheScreen();
+    expect(screen.getByText('$50.00')).toBeOnTheScreen();
+  });
+
+  test('Done saves the note on the entry', async () => {
+    const context = await renderSummary();
+    await fillField('Note', 'Offline tiles');
+
+    await pressButton('Done');
+
+    expect(await readEntries(context)).toMatchObject([{ note: 'Offline tiles' }]);
+  });
+
+  test('refuses a note over 2000 characters', async () => {
+    await renderSummary();
+    await fillField('Note', 'x'.repeat(2001));
+
+    await pressButton('Done');
+
+    expect(screen.getByText(/^Use at most 2,?000 characters$/)).toBeOnTheScreen();
+  });
+
+  test('shows the toast and keeps the note after a failed write', async () => {
+    const { databaseDriver } = await renderSummary();
+    await fillField('Note', 'Offline tiles');
+    databaseDriver.failWrites();
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Couldn’t save the note')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Offline tiles');
+  });
+
+  test('asks before it closes with an unsaved note', async () => {
+    await renderSummary();
+    await fillField('Note', 'Offline tiles');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('reopens at each launch until it is dismissed', async () => {
+    const context = await renderSummary();
+
+    await relaunchApp(context);
+    await pressButton('Done');
+    await relaunchApp(context);
+
+    expect(screen.queryByText('Session complete')).toBeNull();
+  });
+
+  test('is opened once by a launch, the expiry and an alert tap together', async () => {
+    const context = await renderWithSession();
+    advanceMinutes(180);
+    await relaunchApp(context);
+    await act(() => context.notifier.emitTap('deepWorkEnd'));
+    await flushUpdates();
+
+    await pressButton('Done');
+
+    expect(screen.queryByText('Session complete')).toBeNull();
+  });
+});
