@@ -7,6 +7,8 @@ import { logError } from '@/utils/logError';
 /** A write can finish between the two taps of a double tap, so the lock outlasts a fast action. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+const STORAGE_HINT = 'Check that your device has free storage, then try again.';
+
 export interface Action<Arguments extends unknown[]> {
   /** Never rejects. Does nothing while a previous call is pending. */
   run: (...actionArguments: Arguments) => Promise<void>;
@@ -14,19 +16,20 @@ export interface Action<Arguments extends unknown[]> {
 }
 
 /** The one handler for a failed write. `errorTitle` says what failed: "Couldn’t save the entry". */
-export function reportFailure(errorTitle: string, error: unknown): void {
+export function reportFailure(errorTitle: string, error: unknown, errorHint = STORAGE_HINT): void {
   if (error instanceof ValidationError) {
     showErrorToast(errorTitle, error.message);
     return;
   }
   logError(error);
-  showErrorToast(errorTitle, 'Check that your device has free storage, then try again.');
+  showErrorToast(errorTitle, errorHint);
 }
 
 /** Wraps a user's write: a repeated tap has one effect, and a failure shows the error toast. */
 export function useAction<Arguments extends unknown[]>(
   errorTitle: string,
   action: (...actionArguments: Arguments) => Promise<unknown>,
+  errorHint = STORAGE_HINT,
 ): Action<Arguments> {
   const [isPending, setIsPending] = useState(false);
   const isRunningRef = useRef(false);
@@ -42,7 +45,7 @@ export function useAction<Arguments extends unknown[]>(
       await action(...actionArguments);
       lastSuccessStartMsRef.current = startMs;
     } catch (error) {
-      reportFailure(errorTitle, error);
+      reportFailure(errorTitle, error, errorHint);
     }
     isRunningRef.current = false;
     setIsPending(false);

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupSection } from '@/components/backup/BackupSection';
 import { EraseSection } from '@/components/backup/EraseSection';
+import { BlockingSection } from '@/components/blocking/BlockingSection';
 import { Grid } from '@/components/common/Grid';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { CsvSection } from '@/components/csv/CsvSection';
 import { SPACING } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayout';
 
@@ -33,9 +35,11 @@ export function SettingsScreen(): ReactNode {
         <SectionColumn>
           <RateSection />
           <TrackingSection />
+          <BlockingSection />
         </SectionColumn>
         <SectionColumn>
           <BackupSection />
+          <CsvSection />
           <AboutSection />
           <EraseSection />
         </SectionColumn>
