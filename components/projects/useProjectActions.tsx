@@ -27,7 +27,7 @@ function RecurringNotice({ usage }: { usage: ProjectUsage }): ReactNode {
     <Notice
       tone="accent"
       icon="repeat"
-      message="From now on the other projects split its recurring expenses. Recurring transactions that are its alone stop."
+      message="From now on the other projects split its recurring expenses. Any that it doesn’t share stop."
     />
   );
 }

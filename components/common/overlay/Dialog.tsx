@@ -1,5 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  ScrollView,
+  type ScrollViewInstance,
+  StyleSheet,
+  type TextInputInstance,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +44,16 @@ export function Dialog({
   const cancelDialog = (): void => onChoose(null);
   useBackHandler(cancelDialog);
 
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const inputRef = useRef<TextInputInstance>(null);
+  const [fieldOffset, setFieldOffset] = useState(0);
+
+  /** The keyboard shrinks the card, which would otherwise hide the field below the details. */
+  function scrollToFocusedField(): void {
+    if (!inputRef.current?.isFocused()) return;
+    scrollViewRef.current?.scrollTo({ y: fieldOffset - SPACING.md, animated: false });
+  }
+
   return (
     <WindowOverlay>
       <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={StyleSheet.absoluteFill}>
@@ -52,6 +68,8 @@ export function Dialog({
             style={[styles.card, { marginTop: insets.top + SPACING.sm }]}
           >
             <ScrollView
+              ref={scrollViewRef}
+              onLayout={scrollToFocusedField}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -62,13 +80,16 @@ export function Dialog({
               {message !== undefined && <AppText color="textMuted">{message}</AppText>}
               {details}
               {confirmationText !== undefined && (
-                <TextField
-                  label={`Type “${confirmationText}” to confirm`}
-                  value={typedText}
-                  onChangeText={setTypedText}
-                  autoCapitalize="none"
-                  autoCorrect={false}
-                />
+                <View onLayout={(event) => setFieldOffset(event.nativeEvent.layout.y)}>
+                  <TextField
+                    ref={inputRef}
+                    label={`Type “${confirmationText}” to confirm`}
+                    value={typedText}
+                    onChangeText={setTypedText}
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                  />
+                </View>
               )}
               <View style={styles.actions}>
                 {actions.map(({ choice, label, variant }) => (
