@@ -12,6 +12,8 @@ export interface MoneySummary {
   projects: Project[];
   rules: RecurringRule[];
   monthTotals: MoneyTotals;
+  /** False while there is neither a transaction nor a rule. */
+  hasRecords: boolean;
 }
 
 /** Sums the calendar month of `today`. A `projectId` of null includes every project. */
@@ -22,9 +24,8 @@ export async function loadMoneySummary(
 ): Promise<MoneySummary> {
   const buckets = [getRelativeRange('thisMonth', today)];
   const [monthTotals = ZERO_TOTALS] = await sumMoneyByBucket(reader, { buckets, projectId });
-  return {
-    projects: await listProjects(reader),
-    rules: await listRecurringRules(reader),
-    monthTotals,
-  };
+  const [anyTransaction] = await reader.getAll('SELECT 1 FROM transactions LIMIT 1');
+  const rules = await listRecurringRules(reader);
+  const hasRecords = anyTransaction !== undefined || rules.length > 0;
+  return { projects: await listProjects(reader), rules, monthTotals, hasRecords };
 }

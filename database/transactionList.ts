@@ -20,6 +20,13 @@ export interface TransactionFilter {
   searchText: string;
 }
 
+export const EMPTY_TRANSACTION_FILTER: TransactionFilter = {
+  type: null,
+  projectId: null,
+  range: null,
+  searchText: '',
+};
+
 export interface TransactionListItem extends Transaction {
   /** In the order of the allocations. */
   projects: Project[];
@@ -30,6 +37,7 @@ export interface TransactionListItem extends Transaction {
   dayTotalMinor: number;
 }
 
+/** In `sql`, a unary plus keeps SQLite from choosing a slower index by that column. */
 interface Condition {
   sql: string;
   parameters: Record<`$${string}`, SqlValue>;
@@ -64,7 +72,6 @@ function buildSearchCondition(searchText: string, projects: Project[]): Conditio
   return combineConditions([textCondition, projectCondition], 'OR');
 }
 
-// A unary plus keeps SQLite from searching an index by that column.
 function buildFilterCondition(filter: TransactionFilter, projects: Project[]): Condition {
   const { type, projectId, range, searchText } = filter;
   const projectCondition = {
@@ -94,17 +101,21 @@ function buildCursorCondition({ date, createdAtMs, id }: Transaction): Condition
 
 async function sumMatchesByDate(
   reader: SqlReader,
-  { sql, parameters }: Condition,
+  filter: TransactionFilter,
+  projects: Project[],
   dates: string[],
 ): Promise<Map<string, number>> {
-  const amountSql = parameters.$projectId
+  const { projectId } = filter;
+  // The amount is NULL for another project's transaction, so the sum needs no project condition.
+  const { sql, parameters } = buildFilterCondition({ ...filter, projectId: null }, projects);
+  const amountSql = projectId
     ? `(SELECT amount_minor FROM allocations
         WHERE transaction_id = transactions.id AND project_id = $projectId)`
     : 'amount_minor';
   const rows = await reader.getAll<{ date: string; totalMinor: number }>(
     `SELECT date, sum(iif(type = 'income', 1, -1) * ${amountSql}) AS totalMinor FROM transactions
      WHERE date IN (SELECT value FROM json_each($dates)) AND ${sql} GROUP BY date`,
-    { ...parameters, $dates: JSON.stringify(dates) },
+    { ...parameters, ...(projectId && { $projectId: projectId }), $dates: JSON.stringify(dates) },
   );
   return new Map(rows.map(({ date, totalMinor }) => [date, totalMinor]));
 }
@@ -123,9 +134,8 @@ export async function loadTransactionPage(
   { filter, cursor, limit }: PageRequest<TransactionListItem, TransactionFilter>,
 ): Promise<TransactionListItem[]> {
   const projects = await listProjects(reader);
-  const filterCondition = buildFilterCondition(filter, projects);
   const { sql, parameters } = combineConditions(
-    [cursor && buildCursorCondition(cursor), filterCondition],
+    [cursor && buildCursorCondition(cursor), buildFilterCondition(filter, projects)],
     'AND',
   );
   const transactions = await selectTransactions(
@@ -136,7 +146,7 @@ export async function loadTransactionPage(
   if (transactions.length === 0) return [];
 
   const dates = transactions.map((transaction) => transaction.date);
-  const totalsByDate = await sumMatchesByDate(reader, filterCondition, dates);
+  const totalsByDate = await sumMatchesByDate(reader, filter, projects, dates);
   const projectsById = indexById(projects);
   const rulesById = indexById(await listRecurringRules(reader));
   return transactions.map((transaction) => ({

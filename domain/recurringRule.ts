@@ -31,12 +31,11 @@ export type RecurringRule = z.infer<typeof recurringRuleSchema>;
 
 export type Schedule = Pick<RecurringRule, 'startDate' | 'frequency' | 'lastOccurrenceDate'>;
 
-/** A changed schedule must start after the last occurrence. Returns null when it is valid. */
-export function findScheduleError(stored: Schedule, changed: Schedule): string | null {
-  const { startDate, frequency, lastOccurrenceDate } = stored;
-  const isUnchanged = changed.startDate === startDate && changed.frequency === frequency;
-  if (isUnchanged || lastOccurrenceDate === null || changed.startDate > lastOccurrenceDate) {
-    return null;
-  }
+/** The next date must follow the last occurrence. Returns the message, or null when it does. */
+export function findNextDateError(
+  { lastOccurrenceDate }: Schedule,
+  nextDate: string,
+): string | null {
+  if (lastOccurrenceDate === null || nextDate > lastOccurrenceDate) return null;
   return `Choose a date after the last one, ${formatDate(lastOccurrenceDate)}`;
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { changeSchedule } from './recurrence';
-import { findScheduleError, type RecurringRule } from './recurringRule';
+import { findNextDateError, type RecurringRule } from './recurringRule';
 import { createTransactionFormSchema, type TransactionFormValues } from './transactionForm';
 
 /** Returns the schema that applies a form to `rule`. The form's date is the next occurrence. */
@@ -12,7 +12,7 @@ export function createRuleFormSchema(
   return createTransactionFormSchema(decimalSeparator).transform(
     ({ date, frequency, ...fields }, context) => {
       const schedule = changeSchedule(rule, date, frequency ?? rule.frequency);
-      const message = findScheduleError(rule, schedule);
+      const message = findNextDateError(rule, date);
       if (message) context.addIssue({ code: 'custom', path: ['date'], message });
       return { ...rule, ...fields, ...schedule };
     },

@@ -13,7 +13,7 @@ import { insertTransactions } from '@/database/transactions';
 import { removeProjectShare } from '@/domain/allocation';
 import { getCalendarDate } from '@/domain/calendarDate';
 import { listDueDates } from '@/domain/recurrence';
-import { findScheduleError, type RecurringRule, recurringRuleSchema } from '@/domain/recurringRule';
+import { findNextDateError, type RecurringRule, recurringRuleSchema } from '@/domain/recurringRule';
 import type { Transaction } from '@/domain/transaction';
 import { validateInput, ValidationError } from '@/domain/validation';
 import type { SqlReader, SqlWriter } from '@/types/database';
@@ -86,8 +86,10 @@ export function editRecurringRule(
       // A catch-up can have run since the caller read the rule.
       lastOccurrenceDate: storedRule.lastOccurrenceDate,
     });
-    const scheduleError = findScheduleError(storedRule, rule);
-    if (scheduleError) throw new ValidationError(scheduleError);
+    const isRescheduled =
+      rule.startDate !== storedRule.startDate || rule.frequency !== storedRule.frequency;
+    const dateError = isRescheduled ? findNextDateError(storedRule, rule.startDate) : null;
+    if (dateError) throw new ValidationError(dateError);
     await assertProjectsActive(writer, rule);
     await updateRecurringRule(writer, rule);
     await addDueOccurrences(writer, today);

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
-  title: { maxWidth: '60%' },
+  title: { flexShrink: 0, maxWidth: '60%' },
   figure: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -50,7 +50,7 @@ export function MoneyListHeader({
         value={filter.type ?? 'all'}
         onChange={(type) => onChangeFilter({ ...filter, type: type === 'all' ? null : type })}
       />
-      {filter.searchText === '' ? (
+      {filter.searchText.trim() === '' ? (
         <>
           <CashCard title={`Cash profit · ${formatDate(today, 'MMMM')}`} totals={monthTotals}>
             <TextButton {...projectButtonProps} isDropdown isInline />

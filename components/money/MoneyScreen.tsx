@@ -1,17 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
-import { LoadError } from '@/components/common/QueryView';
+import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SearchableHeader } from '@/components/common/SearchableHeader';
-import { Skeleton } from '@/components/common/Skeleton';
 import { SplitView } from '@/components/form/SplitView';
 import { useToday } from '@/contexts/LocaleContext';
 import { loadMoneySummary } from '@/database/moneySummary';
-import type { TransactionFilter } from '@/database/transactionList';
+import { EMPTY_TRANSACTION_FILTER } from '@/database/transactionList';
 import type { TransactionType } from '@/domain/transaction';
 import { useEditorPane } from '@/hooks/useEditorPane';
 import { useContentPadding } from '@/hooks/useLayout';
@@ -19,61 +16,55 @@ import { useQuery } from '@/hooks/useQuery';
 
 import { FilteredTransactionList } from './FilteredTransactionList';
 import { TransactionEditor } from './form/TransactionEditor';
-import { MoneyEmptyState } from './MoneyEmptyState';
+import { NoMatchingTransactions, NoTransactions, NoTransactionSelected } from './MoneyEmptyStates';
 import { MoneyListHeader } from './MoneyListHeader';
 import { openTransactionModal } from './transactionTarget';
 
-const EMPTY_FILTER: TransactionFilter = {
-  type: null,
-  projectId: null,
-  range: null,
-  searchText: '',
-};
-
 export function MoneyScreen(): ReactNode {
+  const today = useToday();
   const contentPadding = useContentPadding();
   const pane = useEditorPane(openTransactionModal);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const { projectId } = filter;
-  const { data: summary, hasError, retry } = useQuery(loadMoneySummary, useToday(), projectId);
+  const [filter, setFilter] = useState(EMPTY_TRANSACTION_FILTER);
+  const { projectId, searchText } = filter;
+  const query = useQuery(loadMoneySummary, today, projectId);
+  const summary = query.hasError ? undefined : query.data;
+  const hasFilters = filter.type !== null || projectId !== null;
 
-  const isProjectDeleted = summary?.projects.every(({ id }) => id !== projectId);
-  if (projectId !== null && isProjectDeleted) setFilter({ ...filter, projectId: null });
+  const isFilteredProjectDeleted =
+    projectId !== null && summary?.projects.every(({ id }) => id !== projectId);
+  if (isFilteredProjectDeleted) setFilter({ ...filter, projectId: null });
 
-  function addTransaction(type: TransactionType | null): void {
-    pane.openEditor({ type: type ?? 'expense', ...(projectId !== null && { projectId }) });
+  function addTransaction(type: TransactionType): void {
+    pane.openEditor(projectId === null ? { type } : { type, projectId });
+  }
+
+  function clearFilters(): void {
+    setFilter({ ...EMPTY_TRANSACTION_FILTER, searchText });
   }
 
   const header = (
     <SearchableHeader
       title="Money"
       searchLabel="Search transactions"
-      searchText={filter.searchText}
-      onChangeSearchText={(searchText) => setFilter({ ...filter, searchText })}
+      searchText={searchText}
+      onChangeSearchText={(text) => setFilter({ ...filter, searchText: text })}
     >
-      <IconButton icon="add" label="New transaction" onPress={() => addTransaction(filter.type)} />
+      <IconButton
+        icon="add"
+        label="New transaction"
+        onPress={() => addTransaction(filter.type ?? 'expense')}
+      />
     </SearchableHeader>
-  );
-  const placeholder = (
-    <EmptyState
-      icon="receipt-outline"
-      tone="neutral"
-      title="Nothing selected"
-      message="Choose a transaction to edit it here, or add a new one."
-      action={{ label: 'Add expense', onPress: () => addTransaction('expense') }}
-    >
-      <Button label="Add income" variant="secondary" onPress={() => addTransaction('income')} />
-    </EmptyState>
   );
 
   return (
     <SplitView
       pane={pane}
       renderEditor={(target) => <TransactionEditor target={target} />}
-      placeholder={placeholder}
+      placeholder={summary?.hasRecords ? <NoTransactionSelected onAdd={addTransaction} /> : null}
     >
       <Screen header={header}>
-        {summary && !hasError ? (
+        {summary?.hasRecords ? (
           <FilteredTransactionList
             filter={filter}
             pane={pane}
@@ -81,17 +72,18 @@ export function MoneyScreen(): ReactNode {
               <MoneyListHeader summary={summary} filter={filter} onChangeFilter={setFilter} />
             }
             emptyState={
-              <MoneyEmptyState
-                filter={filter}
-                onClearFilters={() => setFilter({ ...filter, type: null, projectId: null })}
-                onAdd={() => addTransaction(filter.type)}
+              <NoMatchingTransactions
+                searchText={searchText.trim()}
+                onClearFilters={hasFilters ? clearFilters : undefined}
               />
             }
           />
         ) : (
-          <View style={[styles.loadState, contentPadding]}>
-            {hasError ? <LoadError onRetry={retry} /> : <Skeleton cardHeights={[160, 70, 70]} />}
-          </View>
+          <ScrollView contentContainerStyle={[styles.fill, contentPadding]}>
+            <QueryView query={query} skeletonHeights={[160, 70, 70, 70]}>
+              {() => <NoTransactions onAdd={addTransaction} />}
+            </QueryView>
+          </ScrollView>
         )}
       </Screen>
     </SplitView>
@@ -99,5 +91,5 @@ export function MoneyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  loadState: { flex: 1 },
+  fill: { flexGrow: 1 },
 });

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { findProject } from '@/database/projects';
 import type { DateRange } from '@/domain/dateRange';
-import { useQuery } from '@/hooks/useQuery';
 
 import { FilteredTransactionList } from './FilteredTransactionList';
-import { openTransactionModal } from './transactionTarget';
 
 interface TransactionListProps {
   projectId: string;
@@ -18,12 +15,6 @@ interface TransactionListProps {
 
 /** One project's income and its part of each expense. */
 export function TransactionList({ projectId, range, header }: TransactionListProps): ReactNode {
-  const { data: project } = useQuery(findProject, projectId);
-  const addAction = {
-    label: 'Add income or expense',
-    onPress: () => openTransactionModal({ projectId }),
-  };
-
   return (
     <FilteredTransactionList
       filter={{ type: null, projectId, range, searchText: '' }}
@@ -31,9 +22,8 @@ export function TransactionList({ projectId, range, header }: TransactionListPro
       emptyState={
         <EmptyState
           icon="wallet-outline"
-          title={range ? 'No money in this period' : 'No income or expenses yet'}
+          title={range ? 'No transactions in this period' : 'No transactions yet'}
           message="What this project earns and its share of each expense appear here."
-          action={project?.status === 'active' ? addAction : undefined}
         />
       }
     />

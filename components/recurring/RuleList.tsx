@@ -9,47 +9,44 @@ import { FREQUENCY_LABELS } from '@/components/money/moneyLabels';
 import { SPACING } from '@/constants/theme';
 import type { RuleListItem } from '@/database/recurringRuleList';
 import { calculateMonthlyTotals } from '@/domain/recurrence';
+import { frequencySchema } from '@/domain/recurringRule';
 import { groupItems } from '@/utils/collections';
 
 import { RuleRow } from './RuleRow';
 
-interface RuleSectionProps {
-  title: string;
-  rules: RuleListItem[] | undefined;
-  footnote?: string;
-}
-
-function RuleSection({ title, rules, footnote }: RuleSectionProps): ReactNode {
-  if (!rules) return null;
-  return (
-    <View style={styles.section}>
-      <SectionHeader title={title} />
-      <RowGroup>
-        {rules.map((rule) => (
-          <RuleRow key={rule.id} rule={rule} />
-        ))}
-      </RowGroup>
-      {footnote !== undefined && (
-        <AppText variant="caption" weight="regular" color="textMuted" style={styles.footnote}>
-          {footnote}
-        </AppText>
-      )}
-    </View>
-  );
+interface RuleListProps {
+  rules: RuleListItem[];
+  selectedId: string | null;
+  onSelect: (ruleId: string) => void;
 }
 
 /** The monthly total, then one group of rules per frequency. */
-export function RuleList({ rules }: { rules: RuleListItem[] }): ReactNode {
+export function RuleList({ rules, selectedId, onSelect }: RuleListProps): ReactNode {
   const rulesByFrequency = groupItems(rules, (rule) => rule.frequency);
+  const frequencies = frequencySchema.options.filter((option) => rulesByFrequency.has(option));
   return (
     <>
       <CashCard title="Monthly total" totals={calculateMonthlyTotals(rules)} />
-      <RuleSection title={FREQUENCY_LABELS.monthly} rules={rulesByFrequency.get('monthly')} />
-      <RuleSection
-        title={FREQUENCY_LABELS.yearly}
-        rules={rulesByFrequency.get('yearly')}
-        footnote="The monthly total includes a twelfth of each yearly amount."
-      />
+      {frequencies.map((frequency) => (
+        <View key={frequency} style={styles.section}>
+          <SectionHeader title={FREQUENCY_LABELS[frequency]} />
+          <RowGroup>
+            {rulesByFrequency.get(frequency)?.map((rule) => (
+              <RuleRow
+                key={rule.id}
+                rule={rule}
+                isSelected={rule.id === selectedId}
+                onPress={() => onSelect(rule.id)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      ))}
+      {rulesByFrequency.has('yearly') && (
+        <AppText variant="caption" weight="regular" color="textMuted" style={styles.footnote}>
+          The monthly total includes a twelfth of each yearly amount.
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
 import { formatRecordLabel } from '@/components/money/moneyLabels';
@@ -8,25 +7,31 @@ import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { RuleListItem } from '@/database/recurringRuleList';
 import { getSignedAmount } from '@/domain/transaction';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-import { openRuleModal } from './ruleRoute';
+interface RuleRowProps {
+  rule: RuleListItem;
+  isSelected: boolean;
+  onPress: () => void;
+}
 
-export function RuleRow({ rule }: { rule: RuleListItem }): ReactNode {
+export function RuleRow({ rule, isSelected, onPress }: RuleRowProps): ReactNode {
+  const styles = useStyles();
   const { formatMoney, formatRelativeDate } = useFormatter();
   const amountText = formatMoney(getSignedAmount(rule.type, rule.amountMinor), { signed: true });
   const nextText = `Next: ${formatRelativeDate(rule.nextDate)}`;
   return (
     <Touchable
       aria-label={formatRecordLabel(rule, amountText, nextText)}
-      onPress={() => openRuleModal(rule.id)}
-      style={styles.row}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
     >
       <MoneyRowContent record={rule} amountText={amountText} caption={nextText} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -34,4 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-});
+  selected: { backgroundColor: colors.accentTint },
+}));

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -62,6 +62,13 @@ export function SplitField({ projects }: { projects: Project[] }): ReactNode {
     const changedRows = split.rows.with(selectedIds.indexOf(projectId), { projectId, percentText });
     setSplit({ ...split, rows: changedRows });
   }
+
+  // A selected project can be deleted or archived while the form stays open in the editor pane.
+  const unlistedId = selectedIds.find((id) => !choices.some((project) => project.id === id));
+  const deselectProject = useEffectEvent(toggleProject);
+  useEffect(() => {
+    if (unlistedId) deselectProject(unlistedId);
+  }, [unlistedId]);
 
   return (
     <View style={styles.group}>

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
 import { FormLayout } from '@/components/form/FormLayout';
 import { FormLoader } from '@/components/form/FormLoader';
 import { loadTransactionFormData } from '@/database/transactionForm';
@@ -26,11 +26,7 @@ export function TransactionEditor({ target }: { target: TransactionTarget }): Re
               icon="folder-open-outline"
               title="Create a project first"
               message="Income and expenses belong to projects, so you can see what each one earns."
-              action={{
-                label: 'New project',
-                icon: 'add',
-                onPress: () => router.navigate('/project'),
-              }}
+              action={NEW_PROJECT_ACTION}
             />
           </FormLayout>
         )

@@ -59,7 +59,7 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
   const repeatRow = rule ? (
     <ListRow
       label="Repeat"
-      detail="Change or stop future ones"
+      detail="Edit future ones"
       value={FREQUENCY_LABELS[rule.frequency]}
       onPress={() => openRuleModal(rule.id)}
     />
