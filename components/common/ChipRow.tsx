@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 // Unlike React Native's ScrollView, this one also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
@@ -6,14 +6,16 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '@/constants/theme';
 
 interface ChipRowProps {
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
   /** The parent's horizontal padding, through which the row scrolls to the edges. */
   parentPadding?: number;
   children: ReactNode;
 }
 
-export function ChipRow({ parentPadding = SPACING.lg, children }: ChipRowProps): ReactNode {
+export function ChipRow({ ref, parentPadding = SPACING.lg, children }: ChipRowProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
