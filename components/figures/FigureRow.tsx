@@ -8,6 +8,9 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { ExplainedFigure } from './ExplainedFigure';
 import type { FigureKind } from './figureExplanations';
 
+/** The number of value characters that fit across a phone's card in equal columns. */
+const MAX_ALIGNED_LENGTH = 30;
+
 export interface Figure {
   label: string;
   value: string;
@@ -18,11 +21,18 @@ export interface Figure {
 /** Two or three figures between hairlines. Figures that do not fit move to the next line. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   const styles = useStyles();
-  const cellStyle = [styles.cell, { minWidth: `${Math.floor(90 / figures.length)}%` as const }];
+  const isAligned = figures.every(
+    ({ value }) => value.length * figures.length <= MAX_ALIGNED_LENGTH,
+  );
+  const columnStyle = isAligned
+    ? { minWidth: `${Math.floor(100 / figures.length)}%` as const }
+    : styles.flexibleCell;
   return (
     <View style={styles.clip}>
       <View style={styles.row}>
-        {figures.map(({ label, value, kind }) => {
+        {figures.map(({ label, value, kind }, index) => {
+          // The last cell has no minimum width, so a long figure before it can use its space.
+          const cellStyle = [styles.cell, index < figures.length - 1 && columnStyle];
           const texts = (
             <>
               <AppText variant="caption" color="textMuted">
@@ -50,8 +60,8 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   clip: { overflow: 'hidden' },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginLeft: -SPACING.md - 1 },
+  flexibleCell: { flexGrow: 1 },
   cell: {
-    flexGrow: 1,
     maxWidth: '100%',
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,

@@ -12,6 +12,8 @@ interface FigureTileProps {
   kind: FigureKind;
   value: string;
   caption: string;
+  /** The figure that `caption` shows, when it needs an explanation too. */
+  captionKind?: FigureKind;
   isNegative?: boolean;
 }
 
@@ -20,17 +22,24 @@ export function FigureTile({
   kind,
   value,
   caption,
+  captionKind,
   isNegative = false,
 }: FigureTileProps): ReactNode {
   return (
-    <ExplainedFigure kind={kind} value={value} style={styles.tile}>
+    <ExplainedFigure
+      kind={kind}
+      value={value}
+      secondaryKind={captionKind}
+      caption={caption}
+      style={styles.tile}
+    >
       <Card style={styles.card}>
         <AppText variant="caption" color="textMuted">
           {FIGURE_EXPLANATIONS[kind].title}
         </AppText>
         <FittedText
           variant="screenTitle"
-          fullSizeLength={8}
+          fullSizeLength={10}
           color={isNegative ? 'negative' : 'text'}
         >
           {value}

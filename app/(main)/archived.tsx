@@ -1,0 +1,1 @@
+export { ArchivedProjectsScreen as default } from '@/components/dashboard/ArchivedProjectsScreen';

@@ -1,0 +1,1 @@
+export { ProjectChangelogTab as default } from '@/components/projectDetail/ProjectChangelogTab';

@@ -1,0 +1,1 @@
+export { ProjectTimeTab as default } from '@/components/projectDetail/ProjectTimeTab';

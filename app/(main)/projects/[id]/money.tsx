@@ -1,0 +1,1 @@
+export { ProjectMoneyTab as default } from '@/components/projectDetail/ProjectMoneyTab';

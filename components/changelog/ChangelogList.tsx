@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryView } from '@/components/common/QueryView';
+import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { useToday } from '@/contexts/LocaleContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { loadChangelog } from '@/database/changelog';
+import type { Project } from '@/domain/project';
+import { useContentPadding } from '@/hooks/useLayout';
+import { useQuery } from '@/hooks/useQuery';
+import { getProjectColors } from '@/utils/projectColors';
+
+import { ReleaseCard } from './ReleaseCard';
+import { TimelineItem } from './TimelineItem';
+import { useDeleteRelease } from './useDeleteRelease';
+
+interface ChangelogListProps {
+  project: Project;
+  /** Scrolls with the list. */
+  header: ReactNode;
+}
+
+export function ChangelogList({ project, header }: ChangelogListProps): ReactNode {
+  const theme = useTheme();
+  const today = useToday();
+  const contentPadding = useContentPadding();
+  const deleteAction = useDeleteRelease();
+  const query = useQuery(loadChangelog, { projectId: project.id, today });
+  const projectColor = getProjectColors(project.color, theme).solid;
+
+  // FlatList does not recycle its rows, so an added or deleted release can animate.
+  return (
+    <Animated.FlatList
+      itemLayoutAnimation={LinearTransition.duration(TRANSITION_MS)}
+      skipEnteringExitingAnimations
+      data={query.hasError ? [] : (query.data ?? [])}
+      keyExtractor={({ release }) => release.id}
+      renderItem={({ item: entry, index }) => (
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_MS)}
+          exiting={FadeOut.duration(TRANSITION_MS)}
+        >
+          <TimelineItem
+            markerColor={index === 0 ? projectColor : theme.colors.textMuted}
+            isFirst={index === 0}
+            isLast={entry.previousRelease === null}
+          >
+            <ReleaseCard entry={entry} onDelete={deleteAction.run} />
+          </TimelineItem>
+        </Animated.View>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <QueryView query={query} skeletonHeights={[160, 160]}>
+          {() => (
+            <EmptyState
+              icon="rocket-outline"
+              title="No releases yet"
+              message="Add a release when you ship, and see the time and cost that went into it."
+            />
+          )}
+        </QueryView>
+      }
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ListRow } from '@/components/common/ListRow';
+import { ProjectMonogram } from '@/components/common/ProjectMonogram';
+import { QueryView } from '@/components/common/QueryView';
+import { RowGroup } from '@/components/common/RowGroup';
+import { ScrollScreen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { TextButton } from '@/components/common/TextButton';
+import { useProjectActions } from '@/components/projects/useProjectActions';
+import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { useFormatter, useToday } from '@/contexts/LocaleContext';
+import { type ArchivedProject, loadArchivedProjects } from '@/database/archivedProjects';
+import { calculateProfit } from '@/domain/profit';
+import { useQuery } from '@/hooks/useQuery';
+import { formatDuration } from '@/utils/durationFormat';
+
+function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactNode {
+  const { formatMoney } = useFormatter();
+  const { restoreProject } = useProjectActions();
+  const profitText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
+  return (
+    <Animated.View
+      exiting={FadeOut.duration(TRANSITION_MS)}
+      layout={LinearTransition.duration(TRANSITION_MS)}
+      style={styles.row}
+    >
+      <View style={styles.project}>
+        <ListRow
+          label={project.name}
+          detail={`Profit ${profitText} · ${formatDuration(allTimeTotals.durationMs)}`}
+          leading={<ProjectMonogram project={project} />}
+          trailing={null}
+          onPress={() => router.navigate(`/projects/${project.id}`)}
+        />
+      </View>
+      <TextButton
+        label="Restore"
+        accessibilityLabel={`Restore ${project.name}`}
+        onPress={() => restoreProject(project)}
+      />
+    </Animated.View>
+  );
+}
+
+function ArchivedProjectList({ items }: { items: ArchivedProject[] }): ReactNode {
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title="No archived projects"
+        message="When you stop working on a project, archive it from its menu to keep its history."
+        action={{ label: 'Go to Dashboard', onPress: () => router.dismissTo('/') }}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText variant="label" weight="regular" color="textMuted" style={styles.explanation}>
+        These projects have no card on the Dashboard, but still count in your totals and Insights.
+      </AppText>
+      <RowGroup>
+        {items.map((item) => (
+          <ArchivedProjectRow key={item.project.id} {...item} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function ArchivedProjectsScreen(): ReactNode {
+  const query = useQuery(loadArchivedProjects, useToday());
+  return (
+    <ScrollScreen header={<ScreenHeader title="Archived projects" hasBackButton />}>
+      <QueryView query={query} skeletonHeights={[70, 70]}>
+        {(items) => <ArchivedProjectList items={items} />}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  project: { flex: 1, paddingVertical: SPACING.xs },
+});

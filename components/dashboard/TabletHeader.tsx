@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useLayoutSize } from '@/hooks/useLayout';
+
+import { NEW_PROJECT_ACTION } from './newProjectAction';
+import { PERIOD_OPTIONS, type PeriodSelectionProps } from './periodOptions';
+import { TodayCaption } from './TodayCaption';
+
+interface TabletHeaderProps extends PeriodSelectionProps {
+  hasControls: boolean;
+}
+
+export function TabletHeader({
+  hasControls,
+  period,
+  onPeriodChange,
+}: TabletHeaderProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useLayoutSize() === 'wide';
+  return (
+    <ScreenHeader title="Dashboard" subtitle={<TodayCaption />}>
+      {hasControls && (
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={onPeriodChange}
+          style={styles.periods}
+        />
+      )}
+      {hasControls && isWide && (
+        <Button {...NEW_PROJECT_ACTION} variant="secondary" style={styles.newProject} />
+      )}
+    </ScreenHeader>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  periods: { width: 324, flexShrink: 1 },
+  newProject: {
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.cardBackground,
+  },
+}));

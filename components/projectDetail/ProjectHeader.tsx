@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ColorDot } from '@/components/common/ColorDot';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { QuickStartButton } from '@/components/tracker/QuickStartButton';
+import { useFormatter } from '@/contexts/LocaleContext';
+import { useProjectDetail } from '@/contexts/ProjectDetailContext';
+import { getEffectiveRate } from '@/domain/project';
+import { useSettings } from '@/hooks/useSettings';
+
+import { ProjectMenu } from './ProjectMenu';
+
+export function ProjectHeader(): ReactNode {
+  const { project } = useProjectDetail();
+  const { formatShortMoney } = useFormatter();
+  const rateMinor = getEffectiveRate(project, useSettings());
+  const subtitle = (
+    <View style={styles.subtitle}>
+      <ColorDot color={project.color} />
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4} style={styles.rate}>
+        {`${formatShortMoney(rateMinor)} an hour`}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <ScreenHeader title={project.name} subtitle={subtitle} hasBackButton>
+      {project.status === 'active' && <QuickStartButton project={project} variant="outlined" />}
+      <ProjectMenu />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  rate: { flexShrink: 1 },
+});

@@ -1,0 +1,102 @@
+import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { StretchInX } from 'react-native-reanimated';
+
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useLayoutSize } from '@/hooks/useLayout';
+import { playHaptic } from '@/utils/feedback/haptics';
+
+const TABS = [
+  { name: 'Time', subpath: '' },
+  { name: 'Money', subpath: '/money' },
+  { name: 'Changelog', subpath: '/changelog' },
+] as const;
+
+/** Renders the selected tab's route. Back leaves the project, whichever tab is selected. */
+export function ProjectTabNavigator({ projectId }: { projectId: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tabs options={{ backBehavior: 'none' }}>
+      <TabSlot style={styles.slot} />
+      {/* This list only declares the routes. The visible tabs scroll with each route's list. */}
+      <TabList style={styles.hidden}>
+        {TABS.map(({ name, subpath }) => (
+          <TabTrigger key={name} name={name} href={`/projects/${projectId}${subpath}`} />
+        ))}
+      </TabList>
+    </Tabs>
+  );
+}
+
+function ProjectTab({ name }: { name: string }): ReactNode {
+  const styles = useStyles();
+  const isCompact = useLayoutSize() === 'compact';
+  const { switchTab, triggerProps } = useTabTrigger({ name });
+  const isSelected = triggerProps.isFocused;
+
+  function selectTab(): void {
+    if (isSelected) return;
+    playHaptic('selection');
+    switchTab(name, {});
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={[styles.tab, isCompact ? styles.phoneTab : styles.tabletTab]}
+    >
+      <AppText
+        weight="semibold"
+        color={isSelected ? 'accent' : 'textMuted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {name}
+      </AppText>
+      {isSelected && (
+        <Animated.View entering={StretchInX.duration(TRANSITION_MS)} style={styles.underline} />
+      )}
+    </Touchable>
+  );
+}
+
+/** The underlined tabs. Each route of `ProjectTabNavigator` renders them in its list's header. */
+export function ProjectTabBar(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label="Project sections" style={styles.bar}>
+      {TABS.map(({ name }) => (
+        <ProjectTab key={name} name={name} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  slot: { flexBasis: 0 },
+  hidden: { display: 'none' },
+  bar: {
+    flexDirection: 'row',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  tab: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  phoneTab: { flex: 1 },
+  tabletTab: { paddingHorizontal: SPACING.xl },
+  underline: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -1,
+    height: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+  },
+}));
