@@ -71,6 +71,19 @@ export type TimeEntry = z.infer<typeof timeEntrySchema>;
 /** The one entry that has no end yet. It takes its rate when it stops. */
 export type RunningTimer = Pick<TimeEntry, 'id' | 'projectId' | 'activityId' | 'startMs' | 'note'>;
 
+const entrySpanSchema = timeEntryFieldsSchema
+  .pick({ startMs: true, endMs: true, pausedMs: true })
+  .superRefine(refineEntrySpan);
+
+export type SpanMessages = Partial<Record<keyof EntrySpan, string>>;
+
+/** Returns the error message of each invalid field of `span`, or null when it is valid. */
+export function findSpanMessages(span: EntrySpan): SpanMessages | null {
+  const { error } = entrySpanSchema.safeParse(span);
+  if (!error) return null;
+  return Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message]));
+}
+
 export const timeEntryInputSchema = timeEntryFieldsSchema
   .omit({ id: true, source: true, rateSnapshotMinor: true, deepWorkId: true })
   .superRefine(refineEntrySpan);

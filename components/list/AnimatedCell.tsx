@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { TRANSITION_MS } from '@/constants/theme';
@@ -14,7 +14,9 @@ const ANIMATIONS = {
 export const AreCellsAnimatedContext = createContext(false);
 
 /** A FlashList cell container that animates insertion, removal and movement. */
-export function AnimatedCell(cellProps: ViewProps): ReactNode {
+export function AnimatedCell({ style, ...cellProps }: ViewProps): ReactNode {
   const isAnimated = use(AreCellsAnimatedContext);
-  return <Animated.View {...cellProps} {...(isAnimated && ANIMATIONS)} />;
+  // FlashList sets an opacity for sticky headers, which would conflict with the fades.
+  const { opacity, ...positionStyle } = StyleSheet.flatten(style) ?? {};
+  return <Animated.View {...cellProps} style={positionStyle} {...(isAnimated && ANIMATIONS)} />;
 }

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { TextButton } from '@/components/common/TextButton';
+import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
 import { useTrackerActions } from '@/contexts/TrackerContext';
 
 interface NoEntriesProps {
@@ -20,7 +20,7 @@ export function NoEntries({ hasActiveProject, onLogTime }: NoEntriesProps): Reac
         icon="time-outline"
         title="No time logged yet"
         message="Create a project, then track the hours that go into it."
-        action={{ label: 'New project', icon: 'add', onPress: () => router.navigate('/project') }}
+        action={NEW_PROJECT_ACTION}
       />
     );
   }
@@ -75,7 +75,7 @@ export function NoEntrySelected({ onLogTime }: { onLogTime: () => void }): React
       icon="time-outline"
       tone="neutral"
       title="Nothing selected"
-      message="Choose an entry to edit it here, or add a new one."
+      message="Choose an entry to edit it here."
       action={{ label: 'Add entry', onPress: onLogTime }}
     >
       <Button

@@ -24,8 +24,7 @@ export function TimeEntryList({ projectId, range, header }: TimeEntryListProps):
         <EmptyState
           icon="time-outline"
           title={range ? 'No time in this period' : 'No time logged yet'}
-          message="Start a timer, or add work you have already done."
-          action={{ label: 'Log time', icon: 'add', onPress: () => openEntryModal({ projectId }) }}
+          message="The hours that go into this project appear here, day by day."
         />
       }
       showsProjectNames={false}

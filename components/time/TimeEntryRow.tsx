@@ -15,6 +15,7 @@ import { formatEntryTexts } from './entryTexts';
 
 /** Below this window width, divided by the font scale, a row's texts wrap. */
 const MIN_SINGLE_LINE_WIDTH = 340;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface TimeEntryRowProps {
   entry: TimeLogItem;
@@ -40,7 +41,7 @@ export function TimeEntryRow({
   const details = [
     showsProjectName && entry.projectName,
     !entry.hasOverlap && texts.activity,
-    texts.start,
+    texts.start.replace(' ', NO_BREAK_SPACE),
   ];
 
   const accessory =

@@ -1,3 +1,5 @@
+import tinycolor from 'tinycolor2';
+
 import { formatDateRange } from '@/components/period/periodLabels';
 import type { Theme } from '@/constants/theme';
 import { addCalendarDays } from '@/domain/calendarDate';
@@ -20,7 +22,9 @@ export function getSeriesName({ project, projectCount }: WeekSeries): string {
 }
 
 export function getSeriesColor({ project }: WeekSeries, theme: Theme): string {
-  return project ? getProjectColors(project.color, theme).solid : theme.colors.textMuted;
+  if (project) return getProjectColors(project.color, theme).solid;
+  // At full opacity, this grey looks like the slate of the project palette.
+  return tinycolor(theme.colors.textMuted).setAlpha(0.45).toRgbString();
 }
 
 /** The chart's text alternative: the time of each day, then of each project. */

@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { FieldError } from '@/components/common/FieldError';
 import { RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
+import { parseDurationInput } from '@/domain/durationInput';
 import { calculateTimeCost } from '@/domain/timeCost';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { formatDuration } from '@/utils/durationFormat';
@@ -19,6 +20,8 @@ interface DurationCardProps {
   control: EntryFormControl;
   durationMs: number;
   hourlyRateMinor: number;
+  /** The error of the end. It shows here while a typed duration sets the end. */
+  endMessage: string | undefined;
 }
 
 /** The live duration, which can also be typed, above the live cost. */
@@ -26,6 +29,7 @@ export function DurationCard({
   control,
   durationMs,
   hourlyRateMinor,
+  endMessage,
 }: DurationCardProps): ReactNode {
   const styles = useStyles();
   const { formatMoney, formatShortMoney } = useFormatter();
@@ -35,6 +39,14 @@ export function DurationCard({
     fieldState: { error },
   } = useController({ control, name: 'durationText' });
   const costText = formatMoney(calculateTimeCost(durationMs, hourlyRateMinor));
+  const errorMessage = value === null ? undefined : (error?.message ?? endMessage);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    // "1,5h" becomes "1h 30m". Text that formatting would round stays as typed.
+    const text = formatDuration(durationMs);
+    if (value !== null && parseDurationInput(value) === parseDurationInput(text)) onChange(text);
+  }
 
   return (
     <Card style={styles.card}>
@@ -45,15 +57,19 @@ export function DurationCard({
         {...DURATION_INPUT_PROPS}
         ref={ref}
         aria-label="Duration"
-        accessibilityHint={error?.message ?? `Sets the end. Type ${FORMAT_HINT}`}
+        accessibilityHint={errorMessage ?? `Sets the end. Type ${FORMAT_HINT}`}
         value={value ?? formatDuration(durationMs)}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={handleBlur}
         maxFontSizeMultiplier={1.3}
-        style={[styles.input, isFocused && styles.focused, error && styles.invalid]}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          errorMessage !== undefined && styles.invalid,
+        ]}
       />
-      <FieldError message={error?.message} />
+      <FieldError message={errorMessage} />
       <AppText variant="caption" color="textMuted" isCentered isTabular>
         {`${costText} at ${formatShortMoney(hourlyRateMinor)} an hour`}
       </AppText>

@@ -4,7 +4,12 @@ import { useController } from 'react-hook-form';
 import { DateTimeRow } from '@/components/common/DateRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { TextField } from '@/components/common/TextField';
-import { type EntrySpan, findSpanError, getEntryDurationMs } from '@/domain/timeEntry';
+import {
+  type EntrySpan,
+  findSpanError,
+  getEntryDurationMs,
+  type SpanMessages,
+} from '@/domain/timeEntry';
 import { formatDuration } from '@/utils/durationFormat';
 
 import { DURATION_INPUT_PROPS, type EntryFormControl } from './fieldProps';
@@ -13,6 +18,7 @@ interface SpanFieldsProps {
   control: EntryFormControl;
   /** The span with the typed durations applied. */
   span: EntrySpan;
+  messages: SpanMessages | null;
   isNewEntry: boolean;
   hasPausedField: boolean;
 }
@@ -21,6 +27,7 @@ interface SpanFieldsProps {
 export function SpanFields({
   control,
   span,
+  messages,
   isNewEntry,
   hasPausedField,
 }: SpanFieldsProps): ReactNode {
@@ -28,13 +35,11 @@ export function SpanFields({
   const end = useController({ control, name: 'endMs' });
   const duration = useController({ control, name: 'durationText' });
   const paused = useController({ control, name: 'pausedText' });
-  const spanError = findSpanError(span);
-  const getSpanMessage = (field: keyof EntrySpan): string | undefined =>
-    spanError?.field === field ? spanError.message : undefined;
+  const hasTypedDuration = duration.field.value !== null;
 
   function changeStart(startMs: number): void {
     // A default end that the new start would make invalid follows the start instead.
-    const hasDefaultEnd = isNewEntry && !end.fieldState.isDirty && duration.field.value === null;
+    const hasDefaultEnd = isNewEntry && !end.fieldState.isDirty && !hasTypedDuration;
     if (hasDefaultEnd && findSpanError({ ...span, startMs })) {
       duration.field.onChange(formatDuration(getEntryDurationMs(span)));
     }
@@ -52,13 +57,13 @@ export function SpanFields({
         <DateTimeRow
           label="Start"
           value={span.startMs}
-          error={getSpanMessage('startMs')}
+          error={messages?.startMs}
           onChange={changeStart}
         />
         <DateTimeRow
           label="End"
           value={span.endMs}
-          error={getSpanMessage('endMs')}
+          error={hasTypedDuration ? undefined : messages?.endMs}
           onChange={changeEnd}
         />
       </RowGroup>
@@ -68,7 +73,7 @@ export function SpanFields({
           label="Paused time"
           hint="Not counted in the duration or the cost."
           value={paused.field.value ?? formatDuration(span.pausedMs)}
-          error={paused.fieldState.error?.message ?? getSpanMessage('pausedMs')}
+          error={paused.fieldState.error?.message ?? messages?.pausedMs}
           onChangeText={paused.field.onChange}
         />
       )}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
 import { FormLayout } from '@/components/form/FormLayout';
 import { FormLoader } from '@/components/form/FormLoader';
 import { useFormHost } from '@/contexts/FormHostContext';
@@ -38,7 +38,7 @@ export function TimeEntryEditor({ id, projectId }: EntryTarget): ReactNode {
           icon="folder-open-outline"
           title="Create a project first"
           message="Time belongs to a project, so you can see what each one costs."
-          action={{ label: 'New project', icon: 'add', onPress: () => router.navigate('/project') }}
+          action={NEW_PROJECT_ACTION}
         />
       </FormLayout>
     );

@@ -14,7 +14,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { EntryFormData } from '@/database/entryChoices';
 import {
   copySpanToDate,
-  findSpanError,
+  findSpanMessages,
   getEntryDurationMs,
   selectRateSnapshot,
   type TimeEntryInput,
@@ -49,9 +49,13 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues,
+    // An entry that is open in the pane can be edited from another screen.
+    values: savedEntry ? defaultValues : undefined,
+    resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = useFormState({ control });
   const span = useWatch({ control, compute: resolveEntrySpan });
+  const spanMessages = findSpanMessages(span);
   const projectId = useWatch({ control, name: 'projectId' });
   const project = projects.find(({ id }) => id === projectId);
 
@@ -88,13 +92,15 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
       <DurationCard
         control={control}
         durationMs={Math.max(0, getEntryDurationMs(span))}
+        endMessage={spanMessages?.endMs}
         hourlyRateMinor={project ? selectRateSnapshot(savedEntry, project, settings) : 0}
       />
-      {!findSpanError(span) && <OverlapNotice entryId={entryId} span={span} />}
+      {!spanMessages && <OverlapNotice entryId={entryId} span={span} />}
       <ProjectActivityFields control={control} choices={data} />
       <SpanFields
         control={control}
         span={span}
+        messages={spanMessages}
         isNewEntry={savedEntry === null}
         hasPausedField={savedEntry?.source === 'deepwork' || defaultValues.pausedMs > 0}
       />

@@ -1,0 +1,84 @@
+import { swipeRowOpen } from '../support/gestures';
+import { test } from '../support/sceneFixtures';
+
+test('time log with sample data', async ({ app, capture }) => {
+  await app.open('/time?scenario=sample');
+  await app.getText('This week').waitFor();
+  await capture('time-sample');
+  await swipeRowOpen(app.getControl('button', /^Launch post, /).first());
+  await capture('time-swiped');
+  await app.pressButton('Delete');
+  await capture('time-deleted');
+  await app.getText('Entry deleted').waitFor({ state: 'hidden' });
+
+  await app.pressButton(/^Filter by project/);
+  await capture('time-project-filter');
+  await app.selectOption('Inkwell');
+  await app.pressButton(/^Filter by activity/);
+  await capture('time-activity-filter');
+  await app.selectOption('Coding');
+  await app.pressButton('Previous week');
+  await capture('time-filtered');
+
+  await app.pressButton('Search');
+  await app.fillField('Search entries', 'sync');
+  await capture('time-search');
+  await app.fillField('Search entries', 'zebra');
+  await capture('time-no-results');
+});
+
+test('entry form with sample data', async ({ app, capture }) => {
+  await app.open('/time?scenario=sample&storage=failing');
+  await app.pressButton(/Deep Work$/);
+  await capture('time-entry-deep-work');
+  await app.pressButton('Close');
+
+  await app.pressButton('Log time');
+  await capture('time-entry-new');
+  await app.pressButton(/^Project, /);
+  await capture('time-entry-project');
+  await app.closeSheet();
+  await app.pressButton(/^Activity, /);
+  await capture('time-entry-activity');
+  await app.pressButton('New activity');
+  await capture('time-entry-new-activity');
+  await app.closeSheet();
+
+  await app.pickDate('End', '2027-01-21T08:00');
+  await app.fillField('Duration', 'soon');
+  await app.pressButton('Save entry');
+  await capture('time-entry-invalid');
+  await app.pickDate('Start', '2027-01-21T10:15');
+  await app.fillField('Duration', '1h30');
+  await capture('time-entry-overlap');
+  await app.pressButton('Close');
+  await capture('time-entry-discard');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Save entry');
+  await capture('time-entry-failed-save');
+});
+
+test('time with extreme data', async ({ app, capture }) => {
+  await app.open('/time?scenario=extreme');
+  await app.getText('This week').waitFor();
+  await capture('time-extreme');
+  await app.pressButton(/\$240,000,000\.00/);
+  await capture('time-entry-extreme');
+  await app.pressButton(/^Activity, /);
+  await capture('time-entry-activity-extreme');
+});
+
+test('time with no data', async ({ app, capture }) => {
+  await app.open('/time');
+  await app.getText('No time logged yet').waitFor();
+  await capture('time-empty');
+  await app.pressButton('Log time');
+  await capture('time-entry-no-project');
+});
+
+test('time with unreadable storage', async ({ app, capture }) => {
+  await app.open('/time?storage=unreadable');
+  await capture('time-load-error');
+  await app.pressButton('Log time');
+  await capture('time-entry-load-error');
+});

@@ -1,0 +1,285 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { findLiveTracker } from '@/database/liveTracker';
+
+import { setClock } from '../clock';
+import { renderApp, returnToForeground } from '../renderApp';
+import {
+  ARCHIVED_ACTIVITY,
+  ARCHIVED_PROJECT,
+  buildEntryAt,
+  buildLogOptions,
+  readLogPage,
+  SUPPORT,
+  TRAILMARK,
+} from '../timeLogFixtures';
+import { fillField, flushUpdates, pressButton, selectOption } from '../userActions';
+
+const TABLES_ROW = /^Tables, /;
+const INBOX_ROW = /^Inbox, /;
+
+function renderLog(options: Parameters<typeof renderApp>[0] = {}) {
+  const entries = [
+    buildEntryAt('2027-01-21T09:00', 150, { note: 'Tables\nSecond line' }),
+    buildEntryAt('2027-01-21T11:15', 45, {
+      note: 'Inbox',
+      projectId: TRAILMARK.id,
+      activityId: SUPPORT.id,
+    }),
+    buildEntryAt('2027-01-17T09:00', 50, {
+      note: 'Essay',
+      source: 'deepwork',
+      projectId: ARCHIVED_PROJECT.id,
+      activityId: ARCHIVED_ACTIVITY.id,
+    }),
+  ];
+  return renderApp({ url: '/time', ...buildLogOptions(entries), ...options });
+}
+
+function listRowTitles() {
+  return ['Tables', 'Inbox', 'Essay'].filter((title) => screen.queryByText(title));
+}
+
+async function deleteRow(name: RegExp) {
+  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await flushUpdates();
+}
+
+async function searchEntries(text: string) {
+  await pressButton('Search');
+  await fillField('Search entries', text);
+}
+
+describe('rows', () => {
+  test('a day’s heading has its total', async () => {
+    await renderLog();
+
+    expect(screen.getByRole('heading', { name: 'Today' }).parent).toHaveTextContent(/3h 15m$/);
+  });
+
+  test('both overlapping entries have a warning', async () => {
+    await renderLog();
+
+    expect(screen.getAllByRole('button', { name: /overlaps another entry$/ })).toHaveLength(2);
+  });
+
+  test('a Deep Work entry is marked', async () => {
+    await renderLog();
+
+    expect(screen.getByRole('button', { name: /^Essay, .*Deep Work/ })).toBeOnTheScreen();
+  });
+
+  test('an entry that crosses midnight states the next day’s part', async () => {
+    await renderLog(buildLogOptions([buildEntryAt('2027-01-20T23:00', 150)]));
+
+    expect(screen.getByText('1h 30m after midnight')).toBeOnTheScreen();
+  });
+
+  test('"Today" becomes "Yesterday" on return to the foreground after midnight', async () => {
+    await renderLog();
+
+    setClock('2027-01-22T08:00');
+    await returnToForeground();
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+  });
+
+  test('one tap restarts an entry’s project and activity', async () => {
+    const { database } = await renderLog();
+
+    await pressButton('Restart Inbox, Trailmark');
+
+    expect(await database.read(findLiveTracker)).toMatchObject({
+      kind: 'timer',
+      project: TRAILMARK,
+      activity: SUPPORT,
+    });
+  });
+
+  test('an archived project’s entry cannot be restarted', async () => {
+    await renderLog();
+
+    expect(screen.queryByRole('button', { name: /^Restart Essay/ })).toBeNull();
+  });
+});
+
+describe('deletion', () => {
+  test('the accessibility action deletes a row', async () => {
+    await renderLog();
+
+    await deleteRow(TABLES_ROW);
+
+    expect(listRowTitles()).toEqual(['Inbox', 'Essay']);
+  });
+
+  test('Undo restores the identical entry', async () => {
+    const context = await renderLog();
+    const initialItems = await readLogPage(context);
+
+    await deleteRow(TABLES_ROW);
+    await pressButton('Undo');
+
+    expect(await readLogPage(context)).toEqual(initialItems);
+  });
+
+  test('a failure shows the toast and keeps the row', async () => {
+    const { databaseDriver } = await renderLog();
+    databaseDriver.failWrites();
+
+    await deleteRow(TABLES_ROW);
+
+    expect(screen.getByText('Couldn’t delete the entry')).toBeOnTheScreen();
+    expect(listRowTitles()).toContain('Tables');
+  });
+});
+
+describe('filters and search', () => {
+  test.each([
+    ['project', ARCHIVED_PROJECT.name],
+    ['activity', ARCHIVED_ACTIVITY.name],
+  ])('the log can be filtered by an archived %s', async (kind, name) => {
+    await renderLog();
+
+    await pressButton(new RegExp(`^Filter by ${kind}`));
+    await selectOption(name);
+
+    expect(listRowTitles()).toEqual(['Essay']);
+  });
+
+  test('filters that match nothing can be cleared', async () => {
+    await renderLog();
+    await pressButton(/^Filter by project/);
+    await selectOption('Inkwell');
+    await pressButton(/^Filter by activity/);
+    await selectOption('Support');
+
+    await pressButton('Clear filters');
+
+    expect(listRowTitles()).toHaveLength(3);
+  });
+
+  test('a new entry takes the filtered project', async () => {
+    await renderLog();
+    await pressButton(/^Filter by project/);
+    await selectOption('Inkwell');
+
+    await pressButton('Log time');
+
+    expect(screen.getByRole('button', { name: 'Project, Inkwell' })).toBeOnTheScreen();
+  });
+
+  test('a search lists only the matching entries', async () => {
+    await renderLog();
+
+    await searchEntries('TRAIL');
+
+    expect(listRowTitles()).toEqual(['Inbox']);
+  });
+
+  test('a search with no match says so', async () => {
+    await renderLog();
+
+    await searchEntries('zebra');
+
+    expect(screen.getByText('No note, project or activity matches “zebra”.')).toBeOnTheScreen();
+  });
+
+  test('cancelling a search lists every entry again', async () => {
+    await renderLog();
+    await searchEntries('zebra');
+
+    await pressButton('Cancel search');
+
+    expect(listRowTitles()).toHaveLength(3);
+  });
+});
+
+describe('week chart', () => {
+  test.each([
+    [0, 'Sunday 50m, Thursday 3h 15m. Inkwell 2h 30m, Überblick 50m, Trailmark 45m.'],
+    [1, 'Thursday 3h 15m. Inkwell 2h 30m, Trailmark 45m.'],
+  ])('summarises the week that starts on day %i', async (weekStart, expectedSummary) => {
+    await renderLog({ settings: { weekStart } });
+
+    expect(screen.getByLabelText(`Week chart. ${expectedSummary}`)).toBeOnTheScreen();
+  });
+
+  test('moves to the previous week', async () => {
+    await renderLog({ settings: { weekStart: 1 } });
+
+    await pressButton('Previous week');
+
+    expect(screen.getByText('Last week')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Week chart. Sunday 50m. Überblick 50m.')).toBeOnTheScreen();
+  });
+
+  test('moves forward no further than this week', async () => {
+    await renderLog();
+
+    await pressButton('Previous week');
+    await pressButton('Next week');
+
+    expect(screen.getByText('This week')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
+  });
+});
+
+describe('editor pane', () => {
+  test('a wide window shows the editor beside the list', async () => {
+    await renderLog({ windowSize: 'wide' });
+
+    await pressButton(INBOX_ROW);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Inbox');
+    expect(listRowTitles()).toHaveLength(3);
+  });
+
+  test('opening another entry asks before it discards changes', async () => {
+    await renderLog({ windowSize: 'wide' });
+    await pressButton(INBOX_ROW);
+    await fillField('Note', 'Unsaved');
+
+    await pressButton(TABLES_ROW);
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved');
+  });
+
+  test('the pane shows a change that another form saves', async () => {
+    const context = await renderLog({ windowSize: 'wide' });
+    const [inboxEntry] = await readLogPage(context);
+    await pressButton(INBOX_ROW);
+
+    await act(() => router.push(`/time-entry?id=${inboxEntry?.id}`));
+    await flushUpdates();
+    await fillField('Duration', '2h');
+    await pressButton('Save entry');
+
+    expect(screen.getByLabelText('Duration')).toHaveDisplayValue('2h 00m');
+  });
+
+  test('deleting the open entry from the list closes the pane', async () => {
+    await renderLog({ windowSize: 'wide' });
+    await pressButton(INBOX_ROW);
+
+    await deleteRow(INBOX_ROW);
+
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
+  });
+});
+
+test('"Try again" loads the log after a failed read', async () => {
+  const { databaseDriver } = await renderLog({
+    prepare: (context) => {
+      context.databaseDriver.shouldFail = (sql) => sql.includes('hasOverlap');
+    },
+  });
+  databaseDriver.clearFailure();
+
+  await pressButton('Try again');
+
+  expect(listRowTitles()).toHaveLength(3);
+});
