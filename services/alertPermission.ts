@@ -1,0 +1,11 @@
+import { reconcileTracker } from './reconcileTracker';
+import type { ServiceContext } from './serviceContext';
+
+/** Shows the system prompt while that is possible, and otherwise opens the system settings. */
+export async function changeAlertPermission(context: ServiceContext): Promise<void> {
+  const { notifier } = context;
+  if ((await notifier.getPermission()) === 'undetermined') await notifier.requestPermission();
+  else await notifier.openPermissionSettings();
+  // The alert of a live tracker is scheduled again under the new permission.
+  await reconcileTracker(context);
+}
