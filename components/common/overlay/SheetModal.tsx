@@ -67,6 +67,12 @@ export function SheetModal({
   const isDetached = useLayoutSize() !== 'compact';
   const modalRef = useRef<BottomSheetModal>(null);
 
+  // The library calls the callback of the render that preceded the closing animation.
+  const onDismissedRef = useRef(onDismissed);
+  useEffect(() => {
+    onDismissedRef.current = onDismissed;
+  });
+
   useBackHandler(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -76,7 +82,7 @@ export function SheetModal({
 
   function handleDismiss(): void {
     // The library also reports the dismissal of a modal that a newer opening has replaced.
-    if (modalRef.current) onDismissed();
+    if (modalRef.current) onDismissedRef.current();
   }
 
   const topInset = insets.top + SPACING.md;
