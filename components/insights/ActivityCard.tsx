@@ -19,7 +19,7 @@ import { ShowAllButton } from './ShowAllButton';
 const TITLE = 'Time by activity';
 /** With less width at the default text size, the legend moves below the donut. */
 const MIN_LEGEND_WIDTH = 140;
-const MIN_WHOLE_HOURS_MS = 100 * HOUR_MS;
+const MIN_WHOLE_HOURS_MS = 10 * HOUR_MS;
 
 function getSliceColor(index: number): string {
   return SLICE_COLORS[index] ?? LAST_SLICE_COLOR;

@@ -16,6 +16,7 @@ import type { Totals } from '@/domain/totals';
 
 /** The window width, at the default text size, from which all five tiles fit in one row. */
 const MIN_SINGLE_ROW_WIDTH = 1180;
+const NONE_CAPTION = 'None in this range';
 
 type FigureName = 'income' | 'cost' | 'cashProfit' | 'earnedPerHour';
 
@@ -65,6 +66,7 @@ export function InsightsTiles({
   const { width, fontScale } = useWindowDimensions();
   const { income, cost, cashProfit, earnedPerHour } = useFigures(totals);
   const profitMinor = calculateProfit(totals);
+  const costMinor = calculateCost(totals);
   const isCashLoss = calculateCashProfit(totals) < 0;
   const tiles = [
     <FigureTile
@@ -81,13 +83,17 @@ export function InsightsTiles({
       caption={
         earningProjectCount > 0
           ? `From ${formatCount(earningProjectCount, 'project')}`
-          : 'None in this range'
+          : NONE_CAPTION
       }
     />,
     <FigureTile
       key="cost"
       {...cost}
-      caption={`${formatShortMoney(totals.timeCostMinor)} is your time`}
+      caption={
+        costMinor > 0
+          ? `${formatPercent((100 * totals.timeCostMinor) / costMinor)} is your time`
+          : NONE_CAPTION
+      }
     />,
     <FigureTile
       key="cashProfit"

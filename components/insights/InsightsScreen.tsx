@@ -16,7 +16,7 @@ const SKELETON_HEIGHTS = [380, 250];
 
 export function InsightsScreen(): ReactNode {
   const { defaultHourlyRateMinor } = useSettings();
-  const [period, setPeriod] = useState<Period>('30days');
+  const [period, setPeriod] = useState<Period>('12months');
   const [projectId, setProjectId] = useState<string | null>(null);
   const [trendMode, setTrendMode] = useState<TrendMode>('perPeriod');
   const { query, project } = useInsights(period, projectId);

@@ -46,7 +46,7 @@ export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): Reac
     percent: Math.min(roiPercent ?? 0, maxPercent),
   }));
   return (
-    <View testID="plot" aria-hidden onLayout={handleLayout} style={style}>
+    <View aria-hidden onLayout={handleLayout} style={style}>
       {size && (
         <ChartEntrance dataKey={dataKey} originX={zeroFraction * size.width}>
           <CartesianChart
