@@ -11,9 +11,26 @@ const PREVIEW_CSS = `
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased; }
 `;
 
+// react-native-web draws a Switch with a thin track and a teal thumb. This is the iOS shape.
+const SWITCH_CSS = `
+  div:has(> input[role='switch']) {
+    width: 51px !important;
+    height: 31px !important;
+    > div:first-child { height: 100% !important; border-radius: 16px !important; }
+    > div:nth-child(2) {
+      width: 27px !important;
+      height: 27px !important;
+      inset: 2px !important;
+      margin: 0 !important;
+      background: white !important;
+    }
+    &:has(:checked) > div:nth-child(2) { left: 22px !important; }
+  }
+`;
+
 export function applyBrowserPatches(): void {
   const styleElement = document.createElement('style');
-  styleElement.textContent = PREVIEW_CSS;
+  styleElement.textContent = PREVIEW_CSS + SWITCH_CSS;
   document.head.append(styleElement);
 
   // BottomSheetTextInput calls this on blur, and react-native-web does not implement it.

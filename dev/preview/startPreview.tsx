@@ -14,11 +14,10 @@ import { previewNotifier } from './standIns/previewNotifier';
 import { injectStorageFault } from './storageFaults';
 
 /** Renders the app with stand-ins. docs/development.md lists the URL parameters. */
-export async function startPreview(): Promise<void> {
-  const url = new URL(window.location.href);
-  const scenario = url.searchParams.get('scenario');
-  const blockerMode = url.searchParams.get('blocker');
-  const storageMode = url.searchParams.get('storage');
+export async function startPreview(parameters: URLSearchParams): Promise<void> {
+  const scenario = parameters.get('scenario');
+  const blockerMode = parameters.get('blocker');
+  const storageMode = parameters.get('storage');
 
   const dependencies: Dependencies = {
     databaseDriver: sqliteDriver,
@@ -33,9 +32,6 @@ export async function startPreview(): Promise<void> {
 
   applyBrowserPatches();
   await prepareStorage(dependencies, { scenario, blockerMode });
-  // Without the parameter, a reload keeps the changes made to the scenario's data.
-  url.searchParams.delete('scenario');
-  window.history.replaceState(null, '', url);
 
   const databaseDriver = injectStorageFault(sqliteDriver, storageMode);
   const appDependencies = { ...dependencies, databaseDriver };
