@@ -22,7 +22,8 @@ export interface ExportSummary extends TimeExportSums, MoneyExportSums {
   range: DateRange;
 }
 
-const ENTRIES_IN_RANGE = 'completed_time_entries WHERE start_ms >= $startMs AND start_ms < $endMs';
+const ENTRIES_IN_RANGE =
+  'time_entries WHERE end_ms IS NOT NULL AND start_ms >= $startMs AND start_ms < $endMs';
 const DATE_IN_RANGE = 'date BETWEEN $startDate AND $endDate';
 
 function getInstantBounds({ startDate, endDate }: DateRange): SqlParameters {
@@ -55,56 +56,62 @@ export async function loadExportSummary(
   return { ...sums, range };
 }
 
-/** Returns the ids of the entries that start in `range`, oldest first. */
-export async function listEntryIds(reader: SqlReader, range: DateRange): Promise<string[]> {
-  const rows = await reader.getAll<{ id: string }>(
-    `SELECT id FROM ${ENTRIES_IN_RANGE} ORDER BY start_ms`,
+// An export addresses rows by rowid, which every index contains and which needs no index look-up.
+// A rowid is valid only until the next write.
+
+/** Returns the rowids of the entries that start in `range`, oldest first. */
+export async function listEntryRowIds(reader: SqlReader, range: DateRange): Promise<number[]> {
+  const rows = await reader.getAll<{ rowId: number }>(
+    `SELECT rowid AS rowId FROM ${ENTRIES_IN_RANGE} ORDER BY start_ms`,
     getInstantBounds(range),
   );
-  return rows.map((row) => row.id);
+  return rows.map((row) => row.rowId);
 }
 
-/** Returns the ids of the transactions in `range`, oldest first. */
-export async function listTransactionIds(reader: SqlReader, range: DateRange): Promise<string[]> {
-  const rows = await reader.getAll<{ id: string }>(
-    `SELECT id FROM transactions WHERE ${DATE_IN_RANGE} ORDER BY date, created_at_ms, id`,
+/** Returns the rowids of the transactions in `range`, oldest first. */
+export async function listTransactionRowIds(
+  reader: SqlReader,
+  range: DateRange,
+): Promise<number[]> {
+  const rows = await reader.getAll<{ rowId: number }>(
+    `SELECT rowid AS rowId FROM transactions WHERE ${DATE_IN_RANGE} ORDER BY date, created_at_ms, id`,
     getDateBounds(range),
   );
-  return rows.map((row) => row.id);
+  return rows.map((row) => row.rowId);
 }
 
-/** Returns one record per entry, in the order of `entryIds`. */
+/** Returns one record per entry, in the order of `rowIds`. */
 export function listTimeExportRecords(
   reader: SqlReader,
-  entryIds: string[],
+  rowIds: number[],
 ): Promise<TimeExportRecord[]> {
   return reader.getAll(
     `SELECT project.name AS projectName, activity.name AS activityName, entry.note,
        entry.start_ms AS startMs, entry.end_ms AS endMs, entry.paused_ms AS pausedMs, entry.source,
        entry.rate_snapshot_minor AS rateSnapshotMinor, entry.cost_minor AS costMinor
      FROM json_each(?) AS selected
-     JOIN time_entries AS entry ON entry.id = selected.value
+     JOIN time_entries AS entry ON entry.rowid = selected.value
      JOIN projects AS project ON project.id = entry.project_id
      JOIN activities AS activity ON activity.id = entry.activity_id
      ORDER BY selected.key`,
-    [JSON.stringify(entryIds)],
+    [JSON.stringify(rowIds)],
   );
 }
 
-/** Returns one record per allocation, in the order of `transactionIds`. */
+/** Returns one record per allocation, in the order of `rowIds`. */
 export function listMoneyExportRecords(
   reader: SqlReader,
-  transactionIds: string[],
+  rowIds: number[],
 ): Promise<MoneyExportRecord[]> {
   return reader.getAll(
     `SELECT transactions.id, transactions.type, transactions.date, transactions.category,
        transactions.note, transactions.amount_minor AS amountMinor, project.name AS projectName,
        allocation.share_bp AS shareBp, allocation.amount_minor AS allocatedMinor
      FROM json_each(?) AS selected
-     JOIN transactions ON transactions.id = selected.value
+     JOIN transactions ON transactions.rowid = selected.value
      JOIN allocations AS allocation ON allocation.transaction_id = transactions.id
      JOIN projects AS project ON project.id = allocation.project_id
      ORDER BY selected.key, allocation.position`,
-    [JSON.stringify(transactionIds)],
+    [JSON.stringify(rowIds)],
   );
 }

@@ -117,7 +117,12 @@ export function useImportFlow(): ImportFlow {
   function changeOptions(options: ImportOptions): void {
     if (step.name !== 'preview') return;
     runTask('check', (onProgress) => loadPreview(step.table, options, onProgress)).catch(
-      (error: unknown) => reportFailure('Couldn’t update the preview', error),
+      (error: unknown) =>
+        reportFailure(
+          'Couldn’t update the preview',
+          error,
+          'Your data has not changed. Try again.',
+        ),
     );
   }
 

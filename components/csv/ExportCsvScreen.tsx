@@ -19,6 +19,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
 import { exportCsv } from '@/services/csv/exportCsv';
 
+import { ExportColumnsCard } from './ExportColumnsCard';
 import { countExportRows, ExportSummaryCard } from './ExportSummaryCard';
 
 const KIND_OPTIONS = [
@@ -69,8 +70,13 @@ export function ExportCsvScreen(): ReactNode {
         <RowGroup>
           <ListRow label="Period" value={formatPeriod(period)} onPress={periodSheet.open} />
         </RowGroup>
-        <QueryView query={summaryQuery} skeletonHeights={[220]}>
-          {(loadedSummary) => <ExportSummaryCard kind={kind} summary={loadedSummary} />}
+        <QueryView query={summaryQuery} skeletonHeights={[160, 200]}>
+          {(loadedSummary) => (
+            <>
+              <ExportSummaryCard kind={kind} summary={loadedSummary} />
+              <ExportColumnsCard kind={kind} />
+            </>
+          )}
         </QueryView>
       </FormLayout>
       <PeriodSheet

@@ -10,10 +10,6 @@ import { SummaryCard } from './SummaryCard';
 
 const CAPTION = 'In this file';
 
-const ROW_MESSAGES: Record<ExportKind, string> = {
-  time: 'One row per entry, with its project, activity, note, hours and cost.',
-  money: 'A shared expense has one row for each of its projects.',
-};
 const EMPTY_MESSAGES: Record<ExportKind, string> = {
   time: 'No time is logged in this period.',
   money: 'No money is logged in this period.',
@@ -30,12 +26,9 @@ interface ExportSummaryCardProps {
 
 export function ExportSummaryCard({ kind, summary }: ExportSummaryCardProps): ReactNode {
   const { formatCount, formatMoney } = useFormatter();
-  const notice =
-    countExportRows(summary, kind) === 0 ? (
-      <Notice tone="warning" message={EMPTY_MESSAGES[kind]} />
-    ) : (
-      <Notice tone="neutral" message={ROW_MESSAGES[kind]} />
-    );
+  const notice = countExportRows(summary, kind) === 0 && (
+    <Notice tone="warning" message={EMPTY_MESSAGES[kind]} />
+  );
 
   if (kind === 'time') {
     return (

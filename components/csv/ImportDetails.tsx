@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { ProjectMonogram } from '@/components/common/ProjectMonogram';
 import { RowGroup } from '@/components/common/RowGroup';
 import { MAX_ACTIVITY_NAME_LENGTH, MAX_PROJECT_NAME_LENGTH } from '@/constants/limits';
+import { getExcerpt } from '@/domain/csv/cellText';
 import type { ExcludedRow } from '@/domain/csv/csvRows';
-import { getExcerpt } from '@/domain/csv/rowErrors';
 import type { ImportPreview } from '@/services/csv/importTime';
 
 import { DetailRow } from './DetailRow';
 import { useEntryDescription } from './useEntryDescription';
+
+const MAX_ORIGINAL_NAME_LENGTH = 200;
 
 function describeExcludedRow({ line, reason }: ExcludedRow): { label: string; detail: string } {
   return { label: `Line ${line}`, detail: reason };
@@ -26,7 +28,7 @@ export function ImportDetails({ preview }: { preview: ImportPreview }): ReactNod
           label="Rejected rows"
           icon="alert-circle-outline"
           tone="negative"
-          explanation="These rows aren’t imported. You can correct the file and import it again: entries you already have aren’t added twice."
+          explanation="These rows aren’t imported. To include them, correct these lines and import the corrected file instead."
           items={rejectedRows}
           describeItem={describeExcludedRow}
         />
@@ -40,7 +42,7 @@ export function ImportDetails({ preview }: { preview: ImportPreview }): ReactNod
           items={shortenedNames}
           describeItem={({ name, originalName }) => ({
             label: name,
-            detail: `Without “${getExcerpt(originalName.slice(name.length).trim())}”`,
+            detail: `Was “${getExcerpt(originalName, MAX_ORIGINAL_NAME_LENGTH)}”`,
           })}
         />
       )}

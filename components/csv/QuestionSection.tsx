@@ -10,7 +10,7 @@ import { DATE_ORDER_OPTIONS, DURATION_UNIT_OPTIONS } from './importChoices';
 
 const TITLES: Record<ImportQuestion['kind'], string> = {
   mapping: 'Which column is which?',
-  dateOrder: 'Day or month first?',
+  dateOrder: 'How are dates written?',
   durationUnit: 'Hours, minutes or seconds?',
 };
 
@@ -31,7 +31,7 @@ export function QuestionSection({ question, onAnswer }: QuestionSectionProps): R
       </View>
       {question.kind === 'dateOrder' && (
         <OptionList
-          options={DATE_ORDER_OPTIONS}
+          options={DATE_ORDER_OPTIONS.filter(({ value }) => question.dateOrders.includes(value))}
           value={undefined}
           onChange={(dateOrder) => onAnswer({ dateOrder })}
         />

@@ -1,8 +1,8 @@
 import type { Option } from '@/components/common/OptionList';
+import { getExcerpt } from '@/domain/csv/cellText';
 import type { ImportField } from '@/domain/csv/columnMapping';
 import type { DateOrder } from '@/domain/csv/dateCell';
 import type { DurationUnit } from '@/domain/csv/durationCell';
-import { getExcerpt } from '@/domain/csv/rowErrors';
 import type { CsvTable } from '@/services/csv/readCsvTable';
 
 const EXAMPLE_ROW_COUNT = 50;
@@ -26,6 +26,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
 export const DATE_ORDER_OPTIONS: Option<DateOrder>[] = [
   { value: 'dayFirst', label: 'Day first', detail: '03/04 is 3 April' },
   { value: 'monthFirst', label: 'Month first', detail: '03/04 is 4 March' },
+  { value: 'yearFirst', label: 'Year first', detail: '25-03-04 is 4 March 2025' },
 ];
 
 export const DURATION_UNIT_OPTIONS: Option<DurationUnit>[] = [

@@ -1,4 +1,6 @@
-import { listTimeExportRecords } from '@/database/csvExport';
+import { listEntryRowIds, listTimeExportRecords } from '@/database/csvExport';
+import { getPeriodRange } from '@/database/reports/periodRange';
+import { getCalendarDate } from '@/domain/calendarDate';
 import { detectMapping } from '@/domain/csv/columnMapping';
 import { ValidationError } from '@/domain/validation';
 import { importEntries, previewImport } from '@/services/csv/importTime';
@@ -16,8 +18,17 @@ async function inspectCsv(file: PickedFile): Promise<object> {
   if ('question' in preview) throw new ValidationError(preview.question.message);
   for (const { line, reason } of table.skippedRows) console.warn(`Skipped line ${line}: ${reason}`);
 
-  const { entryIds } = await importEntries(context, preview.drafts);
-  const records = await context.database.read((reader) => listTimeExportRecords(reader, entryIds));
+  await importEntries(context, preview.drafts);
+  const records = await context.database.read(async (reader) => {
+    const today = getCalendarDate(Date.now());
+    const range = await getPeriodRange(reader, { period: 'allTime', today });
+    const rowIds = await listEntryRowIds(reader, range);
+    // In a new database, ascending rowids are the file's order.
+    return listTimeExportRecords(
+      reader,
+      rowIds.toSorted((first, second) => first - second),
+    );
+  });
   return {
     entries: records.map((record) => ({
       project: record.projectName,

@@ -17,8 +17,10 @@ export interface ExcludedRow {
 interface RowBatch {
   /** Excludes rows whose cells are all blank. */
   rows: CsvRow[];
-  /** The number of lines consumed. It is 0 when the first row has an unmatched quote. */
-  lineCount: number;
+  /** The last line consumed. */
+  lastLine: number;
+  /** True when the batch is one line with an unmatched quote. It then has no rows. */
+  isMalformed: boolean;
 }
 
 /** A row must fit in one batch, and a note can consist almost entirely of line breaks. */
@@ -40,26 +42,32 @@ function reparseSpacedQuotes(cells: string[], delimiter: string): string[] {
 }
 
 /**
- * Parses `lines`, the first of which has the number `firstLine`. Stops before a row with an
- * unmatched quote, which is either malformed or continues after the last of `lines`.
+ * Stops before a row with an unmatched quote, which may only continue after the batch's last
+ * line. Such a row is malformed if it is still unmatched as the first row of the next batch.
  */
-export function parseRowBatch(lines: string[], firstLine: number, delimiter: string): RowBatch {
+function parseRowBatch(lines: string[], startIndex: number, delimiter: string): RowBatch {
   // The final line break makes Papa return a row for an empty last line, and one surplus row.
-  const { data, errors } = Papa.parse<string[]>(`${lines.join('\n')}\n`, {
-    delimiter,
-    newline: '\n',
-  });
+  const batchText = `${lines.slice(startIndex, startIndex + BATCH_LINE_COUNT).join('\n')}\n`;
+  const { data, errors } = Papa.parse<string[]>(batchText, { delimiter, newline: '\n' });
+  const validRows = data.slice(0, errors[0]?.row ?? -1);
+  if (validRows.length === 0) return { rows: [], lastLine: startIndex + 1, isMalformed: true };
+
   const rows: CsvRow[] = [];
-  let lineCount = 0;
-  for (const cells of data.slice(0, errors[0]?.row ?? -1)) {
-    const text = cells.join('');
-    if (text.trim() !== '') {
-      rows.push({
-        line: firstLine + lineCount,
-        cells: text.includes(' "') ? reparseSpacedQuotes(cells, delimiter) : cells,
-      });
-    }
-    lineCount += text.split('\n').length;
+  let lastLine = startIndex;
+  for (const parsedCells of validRows) {
+    const text = parsedCells.join('');
+    const cells = text.includes(' "') ? reparseSpacedQuotes(parsedCells, delimiter) : parsedCells;
+    if (text.trim() !== '') rows.push({ line: lastLine + 1, cells });
+    lastLine += text.split('\n').length;
   }
-  return { rows, lineCount };
+  return { rows, lastLine, isMalformed: false };
+}
+
+export function* iterateRowBatches(lines: string[], delimiter: string): Generator<RowBatch> {
+  let startIndex = 0;
+  while (startIndex < lines.length) {
+    const batch = parseRowBatch(lines, startIndex, delimiter);
+    yield batch;
+    startIndex = batch.lastLine;
+  }
 }

@@ -2,7 +2,9 @@ import { MIN_YEAR } from '@/constants/limits';
 
 import { addCalendarDays, calendarDateSchema } from '../calendarDate';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The calendar date that a text means in each order. Null where that date is not valid. */
 export type DateCandidates = Record<DateOrder, string | null>;
@@ -21,6 +23,7 @@ const COMPACT_YEAR_FIRST = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.\s]+(\d{1,2})[-/.\s]+(\d{4}|\d{2})\.?$/;
 const DAY_AND_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-/.\s]*([a-z]{3,})[-/.,\s]*(\d{4}|\d{2})$/;
 const MONTH_NAME_AND_DAY = /^([a-z]{3,})[-/.\s]*(\d{1,2})(?:st|nd|rd|th)?[-/,\s]+(\d{4}|\d{2})$/;
+const SHORT_YEAR_FIRST = /^\d\d-\d\d-\d\d$/;
 const SERIAL_NUMBER = /^\d{5}$/;
 
 function expandYear(year: string): string {
@@ -46,16 +49,17 @@ function parseUnambiguousDate(text: string): string | null {
   return parseUnambiguousDate(addCalendarDays(SERIAL_EPOCH_DATE, Number(text)));
 }
 
-/** Parses lower-case `text`. Returns null when it is a valid date in neither order. */
+/** Parses lower-case `text`. Returns null when it is a valid date in no order. */
 export function parseDate(text: string): DateCandidates | null {
   const dateText = text.replace(WEEKDAY_PREFIX, '');
   const yearLast = YEAR_LAST.exec(dateText);
   if (!yearLast) {
     const date = parseUnambiguousDate(dateText);
-    return date ? { dayFirst: date, monthFirst: date } : null;
+    return date ? { dayFirst: date, monthFirst: date, yearFirst: date } : null;
   }
-  const [, firstNumber, secondNumber, year] = yearLast;
-  const dayFirst = buildDate(year, secondNumber, firstNumber);
-  const monthFirst = buildDate(year, firstNumber, secondNumber);
-  return dayFirst || monthFirst ? { dayFirst, monthFirst } : null;
+  const [, first, second, third] = yearLast;
+  const dayFirst = buildDate(third, second, first);
+  const monthFirst = buildDate(third, first, second);
+  const yearFirst = SHORT_YEAR_FIRST.test(dateText) ? buildDate(first, second, third) : null;
+  return dayFirst || monthFirst || yearFirst ? { dayFirst, monthFirst, yearFirst } : null;
 }

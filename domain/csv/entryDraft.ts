@@ -8,10 +8,10 @@ import {
   timeEntryFieldsSchema,
 } from '../timeEntry';
 import { validateInput, ValidationError } from '../validation';
+import { createCellError } from './cellText';
 import type { DateOrder } from './dateCell';
 import { type DurationUnit, parseDuration } from './durationCell';
 import type { FileConventions } from './fileConventions';
-import { createCellError } from './rowErrors';
 import type { ParsedDate, ParsedRow, RowDetails } from './rowParser';
 import { getInstant } from './timeCell';
 
@@ -29,7 +29,11 @@ export interface UntimedDraft extends RowDetails {
 const ORDER_EXPECTATIONS: Record<DateOrder, string> = {
   dayFirst: 'a valid date with the day first',
   monthFirst: 'a valid date with the month first',
+  yearFirst: 'a valid date with the year first',
 };
+
+/** "5,400" seconds can be 5.4 or 5400. As hours, only the first could be an entry. */
+const DECIMAL_OR_GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 const instantsSchema = timeEntryFieldsSchema.pick({ startMs: true, endMs: true });
 
@@ -98,19 +102,23 @@ export function resolveRow(
 
   if (start.time && end.time) {
     const startMs = getInstant(date, start.time);
-    let span = { startMs, endMs: getInstant(endDate, end.time), pausedMs };
-    if (start.time.utcOffsetMs === null)
-      span = resolveRepeatedHour(span, durationCell, durationUnit);
-    if (!end.date && span.endMs < span.startMs) {
-      span.endMs = getInstant(addCalendarDays(date, 1), end.time);
-    }
-    return createDraft(row, span);
+    const isLocalTime = start.time.utcOffsetMs === null;
+    const buildSpan = (endMs: number): EntrySpan => {
+      const span = { startMs, endMs, pausedMs };
+      return isLocalTime ? resolveRepeatedHour(span, durationCell, durationUnit) : span;
+    };
+    const span = buildSpan(getInstant(endDate, end.time));
+    if (end.date || span.endMs >= span.startMs) return createDraft(row, span);
+    return createDraft(row, buildSpan(getInstant(addCalendarDays(date, 1), end.time)));
   }
 
   if (start.time && hasRunningTimers) {
     throw new ValidationError('There is no stop time. The timer was still running');
   }
   if (!durationCell) throw new ValidationError(describeMissingTime(row));
+  if (durationUnit !== 'hours' && DECIMAL_OR_GROUPED.test(durationCell)) {
+    throw createCellError(durationCell, 'a clear number. Write it without a thousands separator');
+  }
   const spanMs = requireDuration(durationCell, durationUnit) + pausedMs;
   if (start.time && hasStartTimes) {
     const startMs = getInstant(date, start.time);

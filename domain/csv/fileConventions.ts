@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/constants/time';
 
 import type { ColumnMapping } from './columnMapping';
-import type { DateOrder } from './dateCell';
+import { DATE_ORDERS, type DateCandidates, type DateOrder } from './dateCell';
 import { type DurationUnit, findHeaderUnit, isPlainNumber, parseDuration } from './durationCell';
 import { getCell, type ParsedRow } from './rowParser';
 
@@ -17,10 +17,9 @@ export interface ImportOptions extends Partial<ValueFormats> {
 }
 
 /** A decision that the user must make first. `message` names the cause. */
-export interface ImportQuestion {
-  kind: keyof ImportOptions;
-  message: string;
-}
+export type ImportQuestion =
+  | { kind: 'mapping' | 'durationUnit'; message: string }
+  | { kind: 'dateOrder'; message: string; dateOrders: DateOrder[] };
 
 /** How one file writes its values. */
 export interface FileConventions {
@@ -34,30 +33,43 @@ export interface FileConventions {
 }
 
 /** `format` is null when no value depends on it. */
-type Detection<Format> = { format: Format | null } | { ambiguity: string };
+type Detection<Format> = { format: Format | null } | { question: ImportQuestion };
 
 const MAX_USUAL_DURATION_MS = 12 * HOUR_MS;
 
-function detectDateOrder(rows: ParsedRow[]): Detection<DateOrder> {
-  const examples: Partial<Record<DateOrder | 'either', string>> = {};
+/** Returns each distinct date with the cell and the line at which it first occurs. */
+function listDistinctDates(rows: ParsedRow[]): [DateCandidates, string][] {
+  const locations = new Map<DateCandidates, string>();
   for (const { line, start, end } of rows) {
     for (const date of [start.date, end.date]) {
-      if (!date || date.candidates.dayFirst === date.candidates.monthFirst) continue;
-      const example = `“${date.cell}” on line ${line}`;
-      if (date.candidates.monthFirst === null) examples.dayFirst ??= example;
-      else if (date.candidates.dayFirst === null) examples.monthFirst ??= example;
-      else examples.either ??= example;
+      if (!date || locations.has(date.candidates)) continue;
+      locations.set(date.candidates, `“${date.cell}” on line ${line}`);
     }
   }
+  return [...locations];
+}
 
-  const { dayFirst, monthFirst, either } = examples;
-  if (dayFirst && monthFirst) {
-    return { ambiguity: `${dayFirst} has the day first, but ${monthFirst} has the month first.` };
+function detectDateOrder(rows: ParsedRow[]): Detection<DateOrder> {
+  const dates = listDistinctDates(rows);
+  const findLocation = (isMatch: (candidates: DateCandidates) => boolean): string | undefined =>
+    dates.find(([candidates]) => isMatch(candidates))?.[1];
+  const findInvalidDate = (order: DateOrder): string | undefined =>
+    findLocation((candidates) => candidates[order] === null);
+
+  const dateOrders = DATE_ORDERS.filter((order) => !findInvalidDate(order));
+  const [firstOrder] = dateOrders;
+  if (!firstOrder) {
+    const message = `${findInvalidDate('monthFirst')} has the day first, but ${findInvalidDate('dayFirst')} has the month first.`;
+    return { question: { kind: 'dateOrder', message, dateOrders: ['dayFirst', 'monthFirst'] } };
   }
-  if (dayFirst) return { format: 'dayFirst' };
-  if (monthFirst) return { format: 'monthFirst' };
-  if (either) return { ambiguity: `The date ${either} could have the day or the month first.` };
-  return { format: null };
+  if (dateOrders.length === 1) return { format: firstOrder };
+
+  const ambiguousDate = findLocation((candidates) =>
+    dateOrders.some((order) => candidates[order] !== candidates[firstOrder]),
+  );
+  if (!ambiguousDate) return { format: null };
+  const message = `The date ${ambiguousDate} is ambiguous: no row shows the order of day, month and year.`;
+  return { question: { kind: 'dateOrder', message, dateOrders } };
 }
 
 /** Durations without a unit are hours, unless most of them would then be unusually long. */
@@ -70,9 +82,8 @@ function detectDurationUnit(rows: ParsedRow[]): Detection<DurationUnit> {
   );
   const [example] = longRows;
   if (example && longRows.length > unitlessRows.length / 2) {
-    return {
-      ambiguity: `The duration “${example.durationCell}” on line ${example.line} could be in hours, minutes or seconds.`,
-    };
+    const message = `The duration “${example.durationCell}” on line ${example.line} could be in hours, minutes or seconds.`;
+    return { question: { kind: 'durationUnit', message } };
   }
   return { format: unitlessRows.length > 0 ? 'hours' : null };
 }
@@ -87,11 +98,11 @@ export function detectConventions(
   { mapping, dateOrder, durationUnit }: ImportOptions,
 ): { conventions: FileConventions; formats: ValueFormats } | { question: ImportQuestion } {
   const order = dateOrder ? { format: dateOrder } : detectDateOrder(rows);
-  if ('ambiguity' in order) return { question: { kind: 'dateOrder', message: order.ambiguity } };
+  if ('question' in order) return order;
 
   const headerUnit = findHeaderUnit(getCell(headers, mapping, 'duration'));
   const unit = durationUnit ? { format: durationUnit } : detectDurationUnit(headerUnit ? [] : rows);
-  if ('ambiguity' in unit) return { question: { kind: 'durationUnit', message: unit.ambiguity } };
+  if ('question' in unit) return unit;
 
   return {
     formats: { dateOrder: order.format, durationUnit: unit.format },

@@ -1,4 +1,5 @@
 import { normalizeName } from '../text';
+import { shortenText } from './cellText';
 
 export interface ShortenedName {
   originalName: string;
@@ -10,14 +11,6 @@ export interface NameResolver<Named> {
   resolveName: (name: string) => Named;
   createdRecords: Named[];
   shortenedNames: ShortenedName[];
-}
-
-/** Cuts between code points, which is also how the schemas and SQLite count length. */
-export function shortenText(text: string, maxLength: number): string {
-  return Array.from(text.slice(0, 2 * maxLength))
-    .slice(0, maxLength)
-    .join('')
-    .trimEnd();
 }
 
 /** Matches names to records, ignoring case. Of several records with one name, the first is used. */

@@ -2,11 +2,11 @@ import { MAX_NOTE_LENGTH } from '@/constants/limits';
 
 import { noteSchema } from '../text';
 import { ValidationError } from '../validation';
+import { createCellError } from './cellText';
 import type { ColumnMapping, ImportField } from './columnMapping';
 import type { CsvRow } from './csvRows';
 import { type DateCandidates, parseDate } from './dateCell';
 import { removeFormulaGuard } from './formulaGuard';
-import { createCellError } from './rowErrors';
 import { type ClockTime, parseClockTime, parseUtcOffset, splitDateTime } from './timeCell';
 
 export interface RowDetails {

@@ -1,5 +1,5 @@
 import { detectMapping } from './columnMapping';
-import { type CsvRow, parseRowBatch } from './csvRows';
+import { type CsvRow, iterateRowBatches } from './csvRows';
 import { parseDate } from './dateCell';
 import { splitDateTime } from './timeCell';
 
@@ -48,7 +48,7 @@ function evaluateDelimiter(
   sampleLines: string[],
   delimiter: string,
 ): { layout: TableLayout; score: number } {
-  const { rows } = parseRowBatch(sampleLines, 1, delimiter);
+  const rows = [...iterateRowBatches(sampleLines, delimiter)].flatMap((batch) => batch.rows);
   const headerRow = findHeaderRow(rows);
   const headers = headerRow
     ? headerRow.cells.map((cell) => cell.trim())

@@ -1,8 +1,8 @@
 import {
-  listEntryIds,
+  listEntryRowIds,
   listMoneyExportRecords,
   listTimeExportRecords,
-  listTransactionIds,
+  listTransactionRowIds,
 } from '@/database/csvExport';
 import {
   type ExportColumns,
@@ -39,15 +39,15 @@ export async function exportCsv(
 
   async function formatFile<ExportRecord>(
     columns: ExportColumns<ExportRecord>,
-    listIds: (reader: SqlReader, range: DateRange) => Promise<string[]>,
-    listRecords: (reader: SqlReader, ids: string[]) => Promise<ExportRecord[]>,
+    listRowIds: (reader: SqlReader, range: DateRange) => Promise<number[]>,
+    listRecords: (reader: SqlReader, rowIds: number[]) => Promise<ExportRecord[]>,
   ): Promise<string> {
     const chunks = [formatHeaderLine(columns, locale)];
     await context.database.read(async (reader) =>
       runInBatches(
-        await listIds(reader, range),
-        async (ids) =>
-          chunks.push(formatRecordLines(columns, await listRecords(reader, ids), locale)),
+        await listRowIds(reader, range),
+        async (rowIds) =>
+          chunks.push(formatRecordLines(columns, await listRecords(reader, rowIds), locale)),
         onProgress,
       ),
     );
@@ -56,8 +56,8 @@ export async function exportCsv(
 
   const content =
     kind === 'time'
-      ? await formatFile(TIME_COLUMNS, listEntryIds, listTimeExportRecords)
-      : await formatFile(MONEY_COLUMNS, listTransactionIds, listMoneyExportRecords);
+      ? await formatFile(TIME_COLUMNS, listEntryRowIds, listTimeExportRecords)
+      : await formatFile(MONEY_COLUMNS, listTransactionRowIds, listMoneyExportRecords);
   const name = `worthwhile-${kind}-${range.startDate}-to-${range.endDate}.csv`;
   await context.fileTransfer.shareFile({ name, format: 'csv', content });
 }

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v7 as createOrderedUuid } from 'uuid';
 
 import { insertActivities } from '@/database/activities';
 import { insertProjects } from '@/database/projects';
@@ -47,7 +47,8 @@ export async function previewImport(
 
 function createEntry({ draft, project, activity }: PlannedEntry, settings: Settings): TimeEntry {
   return {
-    id: createUuid(),
+    // Ascending ids append to the primary key index. Random ones rewrite most of it in each batch.
+    id: createOrderedUuid(),
     projectId: project.id,
     activityId: activity.id,
     startMs: draft.startMs,

@@ -1,10 +1,4 @@
-import {
-  BATCH_LINE_COUNT,
-  type CsvRow,
-  type ExcludedRow,
-  parseRowBatch,
-  splitLines,
-} from '@/domain/csv/csvRows';
+import { type CsvRow, type ExcludedRow, iterateRowBatches, splitLines } from '@/domain/csv/csvRows';
 import { detectLayout, findSkipReason, type TableLayout } from '@/domain/csv/tableLayout';
 import { ValidationError } from '@/domain/validation';
 import type { PickedFile } from '@/types/fileTransfer';
@@ -66,15 +60,11 @@ export async function readCsvTable(
     malformedRows: [],
     skippedRows: [],
   };
-  let lineIndex = 0;
-  while (lineIndex < lines.length) {
-    if (lineIndex > 0) await yieldToEventLoop();
-    const batchLines = lines.slice(lineIndex, lineIndex + BATCH_LINE_COUNT);
-    const { rows, lineCount } = parseRowBatch(batchLines, lineIndex + 1, delimiter);
-    if (lineCount === 0) addMalformedRow(table, lineIndex + 1);
+  for (const { rows, lastLine, isMalformed } of iterateRowBatches(lines, delimiter)) {
+    if (isMalformed) addMalformedRow(table, lastLine);
     addRows(table, rows, layout);
-    lineIndex += Math.max(1, lineCount);
-    onProgress?.(lineIndex / lines.length);
+    onProgress?.(lastLine / lines.length);
+    if (lastLine < lines.length) await yieldToEventLoop();
   }
   if (table.rows.length + table.malformedRows.length === 0) {
     throw new ValidationError('This file has no rows below its column names.');
