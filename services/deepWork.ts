@@ -21,27 +21,19 @@ import { noteSchema } from '@/domain/text';
 import { validateInput } from '@/domain/validation';
 import { logError } from '@/utils/logError';
 
+import { requestBlockingAccess } from './distractions';
 import { reconcileTracker } from './reconcileTracker';
 import { saveSessionEnd, type SessionEndResult } from './saveSessionEnd';
 import type { ServiceContext } from './serviceContext';
 import { commitTrackerEnd, commitTrackerStart } from './trackerLifecycle';
 import { clearShield } from './trackerShield';
 
-/** The stored flag can be stale, because access can be revoked outside the app. */
-async function refreshAuthorization({ blocker, settingsStore }: ServiceContext): Promise<void> {
-  const wasAuthorized = settingsStore.getSettings().blockingAuthorized;
-  // A failed request, such as one made offline, is not a refusal and keeps the stored flag.
-  const isAuthorized = (await blocker.requestAuthorization().catch(logError)) ?? wasAuthorized;
-  if (isAuthorized === wasAuthorized) return;
-  await settingsStore.updateSettings({ blockingAuthorized: isAuthorized });
-}
-
 /** Resolves to the id of the new session. */
 export async function startSession(context: ServiceContext, setup: SessionSetup): Promise<string> {
   const hasSelection = context.settingsStore.getSettings().distractionSelection !== null;
   const blockingRequested = setup.blockingRequested && context.blocker.isSupported && hasSelection;
-  // This comes first, so that time spent in the system's prompt is not counted as focus.
-  if (blockingRequested) await refreshAuthorization(context);
+  // The stored flag can be stale. The request precedes the start, so its prompt takes no focus time.
+  if (blockingRequested) await requestBlockingAccess(context);
   const session = validateInput(deepWorkSessionSchema, {
     ...setup,
     id: createUuid(),

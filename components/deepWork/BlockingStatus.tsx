@@ -31,6 +31,12 @@ function StatusBadge({ tone, icon, label }: StatusBadgeProps): ReactNode {
   );
 }
 
+function BlockingNotice({ message }: { message: string }): ReactNode {
+  return (
+    <Notice tone="warning" message={message} onPress={() => router.navigate('/distractions')} />
+  );
+}
+
 /** Says whether a live session blocks apps. Renders nothing if it is not meant to. */
 export function BlockingStatus({ session }: { session: DeepWorkSession }): ReactNode {
   const { formatTime } = useFormatter();
@@ -39,8 +45,12 @@ export function BlockingStatus({ session }: { session: DeepWorkSession }): React
   const isPastPlannedEnd = useIsPastDeadline(plannedEndMs);
   const isPaused = session.state === 'paused';
 
-  if (!session.blockingRequested || distractionSelection === null) return null;
-  if (isPastPlannedEnd && blockingAuthorized) {
+  if (!session.blockingRequested) return null;
+  // A new grant after a revocation drops the selection.
+  if (blockingAuthorized && distractionSelection === null) {
+    return <BlockingNotice message="Blocking is off — choose the apps to block" />;
+  }
+  if (blockingAuthorized && isPastPlannedEnd) {
     const label = isPaused ? 'Apps are unblocked until you resume' : 'Apps are unblocked';
     return <StatusBadge tone="neutral" icon="shield-outline" label={label} />;
   }
@@ -50,13 +60,7 @@ export function BlockingStatus({ session }: { session: DeepWorkSession }): React
       : 'Distractions blocked';
     return <StatusBadge tone="positive" icon="shield-checkmark" label={label} />;
   }
-  return (
-    <Notice
-      tone="warning"
-      message="Blocking is off — grant screen-time access in Settings"
-      onPress={() => router.navigate('/distractions')}
-    />
-  );
+  return <BlockingNotice message="Blocking is off — grant screen-time access in Settings" />;
 }
 
 const styles = StyleSheet.create({

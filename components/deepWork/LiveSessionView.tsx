@@ -49,7 +49,11 @@ export function LiveSessionView({
 
   const subject = (
     <View style={styles.subject}>
-      <AppText variant={isShortWindow ? 'title' : 'screenTitle'} isCentered numberOfLines={2}>
+      <AppText
+        variant={isShortWindow ? 'title' : 'screenTitle'}
+        isCentered
+        numberOfLines={isShortWindow ? 1 : 2}
+      >
         {project.name}
       </AppText>
       <View style={styles.activity}>

@@ -56,7 +56,7 @@ export function SessionResult({ session, entry, ...subject }: SessionResultProps
           <AppText role="heading" variant="screenTitle" isCentered>
             {session.state === 'completed' ? 'Session complete' : 'Session ended early'}
           </AppText>
-          <AppText color="textMuted" isCentered>
+          <AppText color="textMuted" isCentered numberOfLines={2}>
             {formatTrackerSubject(subject)}
           </AppText>
         </View>

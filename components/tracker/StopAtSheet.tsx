@@ -23,7 +23,6 @@ import { useSettings } from '@/hooks/useSettings';
 import { stopTimer } from '@/services/timer';
 import { formatDuration } from '@/utils/durationFormat';
 import { NO_VALUE } from '@/utils/numberFormat';
-import { formatTrackerSubject } from '@/utils/trackerFormat';
 
 import { reportSavedTime } from './reportSavedTime';
 
@@ -52,9 +51,7 @@ function StopAtForm({ tracker, onStopped }: StopAtFormProps): ReactNode {
 
   return (
     <>
-      <AppText color="textMuted">
-        When did you stop working on {formatTrackerSubject(tracker)}?
-      </AppText>
+      <AppText color="textMuted">When did you stop working on {project.name}?</AppText>
       <RowGroup>
         <ListRow label="Start" value={formatDateTime(timer.startMs)} />
         <DateTimeRow

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -10,6 +10,9 @@ import { formatTrackerSubject } from '@/utils/trackerFormat';
 
 import { BannerFrame } from './BannerFrame';
 import { TrackerClock, TrackerCost } from './TrackerClock';
+
+/** A narrower window has room only for the project, the cost and the clock. */
+const MIN_FULL_BANNER_WIDTH = 360;
 
 /** A banner cannot grow wider. The sheet or screen that it opens has the same text at full scale. */
 const TEXT_PROPS = { color: 'trackerText', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
@@ -36,17 +39,20 @@ function ProgressText({ tracker }: { tracker: LiveTracker }): ReactNode {
 /** The live tracker on a compact window. */
 export function TrackerBanner(): ReactNode {
   const tracker = useLiveTracker();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_BANNER_WIDTH;
   if (!tracker) return null;
   const isTimer = tracker.kind === 'timer';
   return (
     <BannerFrame tracker={tracker} style={styles.rowFrame} contentStyle={styles.barContent}>
-      <Icon name={isTimer ? 'ellipse' : 'flash'} size={isTimer ? 12 : 16} color="trackerAccent" />
+      {!isNarrow && (
+        <Icon name={isTimer ? 'ellipse' : 'flash'} size={isTimer ? 12 : 16} color="trackerAccent" />
+      )}
       <View style={styles.barTexts}>
         <AppText variant="label" {...TEXT_PROPS}>
           {tracker.project.name}
         </AppText>
         <View style={styles.detail}>
-          {isTimer && (
+          {isTimer && !isNarrow && (
             <View style={styles.activity}>
               <AppText variant="caption" style={styles.activityName} {...MUTED_TEXT_PROPS}>
                 {tracker.activity.name}
@@ -59,7 +65,12 @@ export function TrackerBanner(): ReactNode {
           <ProgressText tracker={tracker} />
         </View>
       </View>
-      <TrackerClock tracker={tracker} variant="title" weight="semibold" {...TEXT_PROPS} />
+      <TrackerClock
+        tracker={tracker}
+        variant={isNarrow ? 'heading' : 'title'}
+        weight="semibold"
+        {...TEXT_PROPS}
+      />
     </BannerFrame>
   );
 }

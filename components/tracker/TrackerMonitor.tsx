@@ -4,8 +4,9 @@ import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLiveTracker, useTrackerActions } from '@/contexts/TrackerContext';
+import { findLiveSession } from '@/database/deepWorkSessions';
 import { findLiveTracker } from '@/database/liveTracker';
-import { getExpiryMs, getPlannedEndMs } from '@/domain/deepWork';
+import { getExpiryMs, getPlannedEndMs, isSessionExpired } from '@/domain/deepWork';
 import type { LiveTimer } from '@/domain/liveTracker';
 import { getReminderMs } from '@/domain/timer';
 import { useAction } from '@/hooks/useAction';
@@ -15,6 +16,7 @@ import { reconcileTracker } from '@/services/reconcileTracker';
 import type { ServiceContext } from '@/services/serviceContext';
 import { findSessionToReopen } from '@/services/trackerPointer';
 import type { AlertKind } from '@/types/notifier';
+import { logError } from '@/utils/logError';
 
 import { createReminderDialog } from './trackerDialogs';
 import type { ShowSheet } from './useSheetRequest';
@@ -64,6 +66,13 @@ export function TrackerMonitor({
     requestSummary();
   }
 
+  /** Unlike a reconciliation, the stop flow reports a failed write and confirms a discard. */
+  async function stopExpiredSession(): Promise<void> {
+    // `tracker` can predate a pause or an extension that was made just before the deadline.
+    const session = await services.database.read(findLiveSession).catch(logError);
+    if (session && isSessionExpired(session, Date.now())) await stopTracker();
+  }
+
   const handleAlertTap = useEffectEvent((kind: AlertKind) =>
     kind === 'stillWorking' ? reminderAction.run() : reopenDeepWork(services),
   );
@@ -81,8 +90,7 @@ export function TrackerMonitor({
   return (
     <>
       <Deadline atMs={getPlannedEndMs(tracker.session)} onReached={refreshTracker} />
-      {/* Unlike a reconciliation, the stop flow reports a failed write and confirms a discard. */}
-      <Deadline atMs={getExpiryMs(tracker.session)} onReached={stopTracker} />
+      <Deadline atMs={getExpiryMs(tracker.session)} onReached={stopExpiredSession} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { findLiveTracker } from '@/database/liveTracker';
 import { listTrackableProjects } from '@/database/trackerChoices';
 import type { LiveTimer, TrackerSetup } from '@/domain/liveTracker';
 import { useAction } from '@/hooks/useAction';
+import { useForegroundListener } from '@/hooks/useForegroundListener';
 import { useQuery } from '@/hooks/useQuery';
 import { startTimer } from '@/services/timer';
 import { logError } from '@/utils/logError';
@@ -26,13 +27,17 @@ import { useStopFlow } from './useStopFlow';
 /** Provides the live tracker and its actions. `TrackerSheets` renders the sheets that they open. */
 export function TrackerProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const { data: liveTracker = null } = useQuery(findLiveTracker);
+  const { data: liveTracker = null, hasError, retry } = useQuery(findLiveTracker);
   const [setupRequest, showSetupSheet] = useSheetRequest<Partial<TrackerSetup>>();
   const [timerRequest, showTimerSheet] = useSheetRequest<LiveTimer>();
   const [stopAtRequest, showStopAtSheet] = useSheetRequest<LiveTimer>();
   const runStopFlow = useStopFlow(showTimerSheet, showStopAtSheet);
   const runStartFlow = useStartFlow(runStopFlow);
   const requestSummary = useSummaryRequest();
+
+  useForegroundListener(() => {
+    if (hasError) retry();
+  });
 
   async function quickStartTimer(options: StartTimerOptions): Promise<void> {
     const { projectId, note = '' } = options;

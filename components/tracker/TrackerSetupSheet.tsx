@@ -33,9 +33,9 @@ function SetupContent(props: SetupContentProps): ReactNode {
           <EmptyState
             icon="folder-open-outline"
             title="No active projects"
-            message="Time is tracked per project. Create one to start."
+            message="Time is tracked per project, so you need one first."
             action={{
-              label: 'New project',
+              label: 'Create a project',
               icon: 'add',
               onPress: () => router.navigate('/project'),
             }}

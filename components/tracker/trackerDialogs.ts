@@ -2,7 +2,6 @@ import type { DialogOptions } from '@/contexts/DialogContext';
 import type { LiveTimer, LiveTracker } from '@/domain/liveTracker';
 import { getElapsedMs, splitIntoEntrySpans } from '@/domain/timer';
 import { formatShortDuration } from '@/utils/durationFormat';
-import { formatTrackerSubject } from '@/utils/trackerFormat';
 
 const DISCARD_ACTION = { choice: 'discard', label: 'Discard', variant: 'destructive' } as const;
 
@@ -21,13 +20,13 @@ export const FUTURE_START_DIALOG: DialogOptions<'edit' | 'discard'> = {
 
 function describeElapsedTime(tracker: LiveTimer, nowMs: number): string {
   const duration = formatShortDuration(getElapsedMs(tracker.timer, nowMs));
-  return `${formatTrackerSubject(tracker)} has been running for ${duration}.`;
+  return `Your timer for ${tracker.project.name} has been running for ${duration}.`;
 }
 
 export function createSwitchDialog(tracker: LiveTracker): DialogOptions<'switch'> {
   return {
     title: tracker.kind === 'timer' ? 'Stop the timer first?' : 'Stop Deep Work first?',
-    message: `You’re tracking ${formatTrackerSubject(tracker)}. Only one timer or session can run at a time.`,
+    message: `You’re tracking ${tracker.project.name}. Only one timer or session can run at a time.`,
     actions: [{ choice: 'switch', label: 'Stop and start' }],
   };
 }

@@ -1,5 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { extendSession } from '@/services/deepWork';
+
 import { relaunchApp } from '../renderApp';
 import { elapseMinutes, renderTrackerApp, renderWithSession } from '../trackerActions';
 import { advanceMinutes, readEntries, readLiveTracker, startTestSession } from '../trackerFixtures';
@@ -65,6 +67,18 @@ describe('running screen', () => {
     expect(screen.getByText('of 60 min · ends 10:00 AM')).toBeOnTheScreen();
   });
 
+  test('an extension that has not been rendered yet outlasts the old deadline', async () => {
+    let sessionId = '';
+    const context = await renderTrackerApp({
+      prepare: async (testContext) => (sessionId = await startTestSession(testContext)),
+    });
+    await extendSession(context, sessionId);
+
+    await elapseMinutes(50);
+
+    expect(await readLiveTracker(context)).toMatchObject({ session: { state: 'running' } });
+  });
+
   test('+10 min is disabled at 240 planned minutes', async () => {
     await renderTrackerApp({
       prepare: (context) => startTestSession(context, { plannedMinutes: 240 }),
@@ -98,6 +112,12 @@ describe('running screen', () => {
     await pressButton('+10 min');
 
     expect(screen.getByText(/^Blocking is off/)).toBeOnTheScreen();
+  });
+
+  test('asks for a new selection when access is granted after a revocation', async () => {
+    await renderWithSession({ settings: { blockingAuthorized: false } });
+
+    expect(screen.getByText('Blocking is off — choose the apps to block')).toBeOnTheScreen();
   });
 
   test('Keep going continues a session with under a minute of focus', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { relaunchApp } from '../renderApp';
+import { relaunchApp, returnToForeground } from '../renderApp';
 import { elapseMinutes, openTrackerSheet, renderWithTimer } from '../trackerActions';
 import {
   advanceMinutes,
@@ -35,6 +35,18 @@ describe('banner', () => {
     await relaunchApp(context);
 
     expect(screen.getByText('2:05:00')).toBeOnTheScreen();
+  });
+
+  test('appears on return to the foreground after a failed load', async () => {
+    const context = await renderWithTimer();
+    context.databaseDriver.shouldFail = (sql) => sql.includes('end_ms IS NULL');
+    await relaunchApp(context);
+    expect(screen.queryByRole('button', { name: BANNER_LABEL })).toBeNull();
+    context.databaseDriver.clearFailure();
+
+    await returnToForeground();
+
+    expect(screen.getByRole('button', { name: BANNER_LABEL })).toBeOnTheScreen();
   });
 
   test('Stop saves the entry and removes the banner', async () => {
