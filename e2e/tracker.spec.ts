@@ -1,0 +1,82 @@
+import { expect, test } from './support/fixtures';
+
+const MINUTE_MS = 60_000;
+
+test('a timer keeps counting across a reload and is saved to the time log', async ({ app }) => {
+  await app.open('/time?scenario=sample');
+  await app.pressButton('Add');
+  await app.pressButton('Start timer');
+  await app.selectOption('Trailmark');
+  await app.selectOption('Design');
+  await app.fillField('Note', 'Elevation profile');
+  await app.pressButton('Start timer');
+  const banner = app.getControl('button', /^Timer: Trailmark, Design/);
+  await expect(banner).toBeVisible();
+
+  await app.advanceClock(90 * MINUTE_MS);
+  await app.reload();
+  await expect(banner).toContainText(/1:3\d:\d\d/);
+  await app.pressButton('Stop timer');
+
+  await expect(app.getControl('button', /^Elevation profile, Trailmark.* 1h 3\dm/)).toBeVisible();
+  await expect(banner).toBeHidden();
+});
+
+test('a session with a pause and a reload logs its focused time once', async ({ app, page }) => {
+  await app.open('/time?scenario=sample&blocker=granted');
+  await app.pressButton('Add');
+  await app.pressButton('Deep Work');
+  await app.selectOption('25 minutes');
+  await app.pressButton('Start Deep Work');
+  await expect(app.getText('Distractions blocked')).toBeVisible();
+
+  await app.advanceClock(10 * MINUTE_MS);
+  await app.pressButton('Pause');
+  await expect(app.getText('of 25 min · paused')).toBeVisible();
+  const remainingText = await page.getByRole('timer').innerText();
+  await app.advanceClock(5 * MINUTE_MS);
+  await app.reload();
+  await expect(page.getByRole('timer')).toHaveText(remainingText);
+
+  await app.pressButton('Resume');
+  await expect(app.getControl('button', 'Pause')).toBeVisible();
+  await app.advanceClock(15 * MINUTE_MS);
+  await expect(app.getText('Session complete')).toBeVisible();
+  await app.fillField('Note', 'Footnote parser');
+  await app.pressButton('Done');
+  await app.openTab('Time');
+
+  await expect(app.getControl('button', /^Footnote parser, .* 25m, .*Deep Work/)).toHaveCount(1);
+});
+
+test('the Deep Work set-up is kept while the distraction picker is open', async ({ app }) => {
+  await app.open('/?scenario=sample');
+  await app.pressButton('Add');
+  await app.pressButton('Deep Work');
+  await app.selectOption('90 minutes');
+
+  await app.pressButton('Choose apps to block');
+  await expect(app.getText('Track time')).toBeHidden();
+  await app.pressButton('Close');
+
+  await expect(app.getText('90 min')).toBeVisible();
+});
+
+test('the timer sheet keeps a note through Keep editing and closes on Save', async ({
+  app,
+  page,
+}) => {
+  await app.open('/?scenario=sample');
+  await app.pressButton('Start timer for Inkwell');
+  await app.pressButton(/^Timer: /);
+  await app.fillField('Note', 'Footnote parser');
+
+  await app.pressButton('Close sheet');
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await app.pressButton('Keep editing');
+  await app.pressButton('Save');
+  await app.pressButton('Stop timer');
+  await app.openTab('Time');
+
+  await expect(app.getControl('button', /^Footnote parser, Inkwell/)).toBeVisible();
+});
