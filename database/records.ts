@@ -1,3 +1,4 @@
+import { BATCH_ROW_COUNT } from '@/constants/limits';
 import type { RecordCounts } from '@/domain/recordKinds';
 import type { Records } from '@/domain/records';
 import type { SqlReader, SqlWriter } from '@/types/database';
@@ -10,12 +11,10 @@ import { insertReleases } from './releases';
 import { insertTimeEntries } from './timeEntries';
 import { insertTransactions } from './transactions';
 
-/** Each table comes before the tables that it references. */
+/** Each table precedes those that it references. Allocations and recurring shares cascade. */
 const TABLES_IN_DELETION_ORDER = [
   'releases',
-  'allocations',
   'transactions',
-  'recurring_shares',
   'recurring_rules',
   'time_entries',
   'deep_work_sessions',
@@ -34,9 +33,23 @@ export async function insertRecords(writer: SqlWriter, records: Partial<Records>
   await insertReleases(writer, records.releases ?? []);
 }
 
-/** Deletes every row, including a live tracker's. */
-export async function deleteAllRecords(writer: SqlWriter): Promise<void> {
-  for (const table of TABLES_IN_DELETION_ORDER) await writer.run(`DELETE FROM ${table}`);
+/** Deletes every record, including a live tracker. Reports the running count after each batch. */
+export async function deleteAllRecords(
+  writer: SqlWriter,
+  onBatchDeleted: (deletedCount: number) => void,
+): Promise<void> {
+  let deletedCount = 0;
+  for (const table of TABLES_IN_DELETION_ORDER) {
+    let batchRowCount: number;
+    do {
+      batchRowCount = await writer.run(
+        `DELETE FROM ${table} WHERE rowid IN (SELECT rowid FROM ${table} ORDER BY rowid LIMIT ?)`,
+        [BATCH_ROW_COUNT],
+      );
+      deletedCount += batchRowCount;
+      onBatchDeleted(deletedCount);
+    } while (batchRowCount === BATCH_ROW_COUNT);
+  }
 }
 
 /** Counts the records of each kind. A live tracker is not counted. */

@@ -62,7 +62,7 @@ export function createBackupHeader(settings: Settings, nowMs: number): BackupHea
 /** Returns the predicate of a sentence that names the first issue's field and rule. */
 export function describeSchemaError({ issues: [issue] }: z.ZodError): string {
   if (!issue || issue.path.length === 0) return 'isn’t a record';
-  return `has an invalid “${issue.path.join('.')}” (${issue.message})`;
+  return `has an error in “${issue.path.join('.')}” (${issue.message})`;
 }
 
 function parseJson(text: string): unknown {
@@ -71,7 +71,7 @@ function parseJson(text: string): unknown {
   } catch (error) {
     if (text.trim() === '') throw new ValidationError('This file is empty.');
     const message = text.includes(`"${BACKUP_FORMAT}"`)
-      ? 'This backup is incomplete or damaged. It may have been cut short while it was copied.'
+      ? 'This backup is incomplete or damaged. It isn’t valid JSON, so it was probably cut short or edited.'
       : FOREIGN_FILE_MESSAGE;
     throw new ValidationError(message, { cause: error });
   }

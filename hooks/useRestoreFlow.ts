@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { ValidationError } from '@/domain/validation';
 import { prepareRestore, type RestorePlan } from '@/services/prepareRestore';
 import { restoreBackup } from '@/services/restoreBackup';
 import { playHaptic } from '@/utils/feedback/haptics';
 import { dismissToasts } from '@/utils/feedback/toasts';
-import { logError } from '@/utils/logError';
 
+import { describeFileError } from './describeFileError';
 import { useAction } from './useAction';
 
 type RestoreState =
@@ -23,12 +22,6 @@ interface RestoreFlow {
   applyPlan: (plan: RestorePlan) => Promise<void>;
 }
 
-function describeRefusal(error: unknown): string {
-  if (error instanceof ValidationError) return error.message;
-  logError(error);
-  return 'This file couldn’t be read. If it’s in cloud storage, download it first.';
-}
-
 export function useRestoreFlow(): RestoreFlow {
   const services = useServices();
   const [state, setState] = useState<RestoreState>({ step: 'start' });
@@ -41,7 +34,7 @@ export function useRestoreFlow(): RestoreFlow {
     try {
       setState({ step: 'preview', plan: await prepareRestore(services, file, reportProgress) });
     } catch (error) {
-      const cause = describeRefusal(error);
+      const cause = describeFileError(error);
       AccessibilityInfo.announceForAccessibility(cause);
       setState({ step: 'refused', fileName: file.name, cause });
     }

@@ -11,6 +11,11 @@ import { createTestContext } from '@/test/testContext';
 import { exportBackup, findLastExportMs } from './exportBackup';
 import { startTimer } from './timer';
 
+jest.mock('@/domain/backup', () => ({
+  ...jest.requireActual('@/domain/backup'),
+  MAX_BACKUP_MEGABYTES: 0.005,
+}));
+
 const project = buildProject();
 const activity = buildActivity();
 
@@ -103,3 +108,16 @@ test('a failed export stores no time', async () => {
   await expect(exportBackup(context)).rejects.toThrow('Injected failure');
   expect(await findLastExportMs(context)).toBeNull();
 });
+
+test.each([
+  ['a', false],
+  ['€', true],
+])(
+  'exportBackup compares bytes with the restore limit: a note of 2,000 × %s',
+  async (character, exceedsRestoreLimit) => {
+    const timeEntries = [buildTimeEntry(project, activity, { note: character.repeat(2000) })];
+    const context = await createTestContext({ records: { ...buildPagedRecords(0), timeEntries } });
+
+    expect(await exportBackup(context)).toEqual({ exceedsRestoreLimit });
+  },
+);

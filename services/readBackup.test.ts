@@ -74,48 +74,48 @@ test.each([
   ['records.projects', {}],
 ])('readBackup names the invalid field %s', async (path, value) => {
   await expect(readChangedBackup(path, value)).rejects.toThrow(
-    `This backup has an invalid “${path}”`,
+    `This backup has an error in “${path}”`,
   );
 });
 
 test.each([
   ['projects.1', null, 'project 2 isn’t a record'],
-  ['projects.1.name', ' ', 'project 2 has an invalid “name” (Enter a name)'],
+  ['projects.1.name', ' ', 'project 2 has an error in “name” (Enter a name)'],
   [
     'activities.0.name',
     'a'.repeat(41),
-    'activity 1 has an invalid “name” (Use at most 40 characters)',
+    'activity 1 has an error in “name” (Use at most 40 characters)',
   ],
   [
     'deepWorkSessions.0.state',
     'running',
-    'Deep Work session 1 has an invalid “state” (The session must have ended)',
+    'Deep Work session 1 has an error in “state” (The session must have ended)',
   ],
-  ['timeEntries.1.endMs', null, 'time entry 2 has an invalid “endMs”'],
+  ['timeEntries.1.endMs', null, 'time entry 2 has an error in “endMs”'],
   [
     'timeEntries.1.endMs',
     Date.now() + 23 * HOUR_MS,
-    'time entry 2 has an invalid “endMs” (An entry can last at most 24 hours)',
+    'time entry 2 has an error in “endMs” (An entry can last at most 24 hours)',
   ],
   [
     'recurringRules.0.shares.0.shareBp',
     4000,
-    'recurring rule 1 has an invalid “shares” (Shares must total 100 %)',
+    'recurring rule 1 has an error in “shares” (Shares must total 100 %)',
   ],
   [
     'transactions.0.allocations.0.shareBp',
     4000,
-    'transaction 1 has an invalid “allocations” (Shares must total 100 %)',
+    'transaction 1 has an error in “allocations” (Shares must total 100 %)',
   ],
   [
     'transactions.0.type',
     'income',
-    'transaction 1 has an invalid “allocations” (Income belongs to exactly one project)',
+    'transaction 1 has an error in “allocations” (Income belongs to exactly one project)',
   ],
   [
     'releases.0.shippedOn',
     '2027-02-30',
-    'release 1 has an invalid “shippedOn” (Enter a valid date)',
+    'release 1 has an error in “shippedOn” (Enter a valid date)',
   ],
 ])('readBackup names the rule that %s breaks', async (path, value, expectedCause) => {
   await expect(readChangedBackup(`records.${path}`, value)).rejects.toThrow(

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { BATCH_ROW_COUNT } from '@/constants/limits';
 import { listProjects } from '@/database/projects';
 import { sumTotalsByProject } from '@/database/reports/totals';
 import {
@@ -11,7 +12,7 @@ import {
   restoreBackupText,
 } from '@/test/backup/backupFiles';
 import { portableSettingsArbitrary, recordsArbitrary } from '@/test/backup/recordArbitraries';
-import { buildProject } from '@/test/builders';
+import { buildProject, buildTransaction } from '@/test/builders';
 import { setClock } from '@/test/clock';
 import { snapshotDatabase } from '@/test/databaseSnapshot';
 import { createTestContext } from '@/test/testContext';
@@ -75,7 +76,11 @@ test('restoreBackup keeps the order of projects created at the same instant', as
 });
 
 test('restoreBackup leaves none of the previous records', async () => {
-  const { context, plan } = await prepareContext();
+  const records = buildCompleteRecords();
+  records.transactions = Array.from({ length: BATCH_ROW_COUNT + 1 }, () =>
+    buildTransaction(records.projects),
+  );
+  const { context, plan } = await prepareContext({ records });
   const expectedTables = await snapshotDatabase(
     await createTestContext({ records: backupRecords }),
   );
@@ -83,6 +88,16 @@ test('restoreBackup leaves none of the previous records', async () => {
   await restoreBackup(context, plan);
 
   expect(await snapshotDatabase(context)).toEqual(expectedTables);
+});
+
+test('restoreBackup reports rising progress through the deletion and the insertion', async () => {
+  const { context, plan } = await prepareContext();
+  const fractions = [];
+
+  await restoreBackup(context, plan, (fraction) => fractions.push(fraction));
+
+  expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
+  expect([fractions[0], fractions.at(-1)]).toEqual([1 / 23, 22 / 23]);
 });
 
 test('restoreBackup keeps the blocking token and authorization of this device', async () => {

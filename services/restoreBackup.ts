@@ -1,5 +1,7 @@
 import { deleteAllRecords, insertRecords } from '@/database/records';
-import { type Backup, selectPortableSettings } from '@/domain/backup';
+import { selectPortableSettings } from '@/domain/backup';
+import { countRecords, sumRecordCounts } from '@/domain/recordKinds';
+import type { SqlWriter } from '@/types/database';
 import { logError } from '@/utils/logError';
 
 import type { ProgressListener } from './batchRunner';
@@ -10,23 +12,38 @@ import { catchUpRecurringRules } from './recurringRules';
 import type { ServiceContext } from './serviceContext';
 import { clearTrackerPointer } from './trackerPointer';
 
+/** Progress counts each deleted and each inserted record as one step. */
+async function replaceRecords(
+  writer: SqlWriter,
+  { backup, currentData }: RestorePlan,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const deleteCount = currentData ? sumRecordCounts(currentData.counts) : 0;
+  const insertCount = sumRecordCounts(countRecords(backup.records));
+  // The last step is COMMIT.
+  const reportSteps = (stepCount: number): void =>
+    onProgress?.(stepCount / (deleteCount + insertCount + 1));
+
+  await deleteAllRecords(writer, reportSteps);
+  await runInRecordBatches<unknown>(
+    backup.records,
+    (kind, batch) => insertRecords(writer, { [kind]: batch }),
+    (fraction) => reportSteps(deleteCount + fraction * insertCount),
+  );
+}
+
 async function replaceStoredData(
   { database, settingsStore }: ServiceContext,
-  backup: Backup,
+  plan: RestorePlan,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const previousSettings = selectPortableSettings(settingsStore.getSettings());
   let areSettingsWritten = false;
   try {
     await database.write(async (writer) => {
-      await deleteAllRecords(writer);
-      await runInRecordBatches<unknown>(
-        backup.records,
-        (kind, batch) => insertRecords(writer, { [kind]: batch }),
-        onProgress,
-      );
+      await replaceRecords(writer, plan, onProgress);
       // Settings are outside SQLite. Written last, they need reverting only if COMMIT fails.
-      await settingsStore.updateSettings(backup.settings);
+      await settingsStore.updateSettings(plan.backup.settings);
       areSettingsWritten = true;
     });
   } catch (error) {
@@ -41,11 +58,11 @@ async function replaceStoredData(
  */
 export async function restoreBackup(
   context: ServiceContext,
-  { backup, currentData }: RestorePlan,
+  plan: RestorePlan,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  if (currentData === null) await context.database.recreate();
-  await replaceStoredData(context, backup, onProgress);
+  if (plan.currentData === null) await context.database.recreate();
+  await replaceStoredData(context, plan, onProgress);
   await clearTrackerPointer(context);
   await reconcileTracker(context);
   // The restore is committed. A failed catch-up is repeated on the next return to the foreground.

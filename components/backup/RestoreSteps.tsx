@@ -4,12 +4,13 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormLayout } from '@/components/form/FormLayout';
+import { BlockingProgress } from '@/components/transfer/BlockingProgress';
 import { ProgressCard } from '@/components/transfer/ProgressCard';
 import { useRestoreFlow } from '@/hooks/useRestoreFlow';
 
 import { RestoreButtons } from './RestoreButtons';
 import { RestorePreview } from './RestorePreview';
-import { RestoreProgress, RestoreResult } from './RestoreStatus';
+import { RestoreResult } from './RestoreResult';
 
 const TITLE = 'Restore a backup';
 
@@ -76,7 +77,14 @@ export function RestoreSteps({ onDone }: { onDone: () => void }): ReactNode {
         </FormLayout>
       );
     case 'restoring':
-      return <RestoreProgress fraction={state.fraction} />;
+      return (
+        <BlockingProgress
+          icon="refresh-outline"
+          title="Restoring your data"
+          label="Restoring"
+          fraction={state.fraction}
+        />
+      );
     case 'restored':
       return <RestoreResult records={state.plan.backup.records} onDone={onDone} />;
   }

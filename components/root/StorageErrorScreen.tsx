@@ -22,7 +22,7 @@ export function StorageErrorScreen({ error, onRetry }: StorageErrorScreenProps):
   const advice =
     error instanceof NewerSchemaError
       ? 'It was saved by a newer version of Worthwhile. Update the app to open it.'
-      : 'Check that your device has free storage, then try again.';
+      : 'Check that your device has free storage. If that doesn’t help, restore a backup.';
 
   async function retryOpening(): Promise<void> {
     if (!(await onRetry())) showErrorToast('Your data still won’t open', advice);

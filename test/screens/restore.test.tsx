@@ -138,7 +138,7 @@ test('the result states what was restored', async () => {
   await confirmReplacement();
 
   expect(
-    screen.getByText('You now have 2 projects, 2 time entries, 2 transactions and 1 release.'),
+    screen.getByText('2 projects, 2 time entries, 2 transactions and 1 release are back.'),
   ).toBeOnTheScreen();
 });
 
