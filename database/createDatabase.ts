@@ -5,6 +5,14 @@ import { createTaskQueue } from '@/utils/taskQueue';
 import { migrateDatabase } from './migrate';
 import { runInTransaction } from './runInTransaction';
 
+// cache_size is in KiB and allocated on demand. The default 2 MB does not hold the index pages of
+// a 12-month report. temp_store is expo-sqlite's native default; other builds use temporary files.
+export const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY`;
+
 export function createDatabase(driver: DatabaseDriver): Database {
   const queue = createTaskQueue();
   const revision = createObservable(0);
@@ -25,7 +33,7 @@ export function createDatabase(driver: DatabaseDriver): Database {
     try {
       // Migration comes first: switching to WAL would modify a file that migration rejects.
       await migrateDatabase(connection);
-      await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+      await connection.executeScript(CONNECTION_PRAGMAS);
     } catch (error) {
       await connection.close();
       throw error;
