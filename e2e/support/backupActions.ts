@@ -1,0 +1,25 @@
+import { readFile } from 'node:fs/promises';
+
+import type { AppDriver } from './AppDriver';
+
+interface TransferredFile {
+  name: string;
+  buffer: Buffer;
+}
+
+/** Exports from Settings and returns the downloaded file. */
+export async function exportBackupFile(app: AppDriver): Promise<TransferredFile> {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton('Export all data'),
+  ]);
+  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+export async function chooseBackupFile(app: AppDriver, file: TransferredFile) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton(/^Choose (a|another) file$/),
+  ]);
+  await chooser.setFiles({ ...file, mimeType: 'application/json' });
+}
