@@ -3,9 +3,9 @@ import type { ViewProps } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useDialog } from '@/contexts/DialogContext';
 
 import { FIGURE_EXPLANATIONS, type FigureKind } from './figureExplanations';
+import { useFigureExplanation } from './useFigureExplanation';
 
 const HINT = 'Explains this figure';
 
@@ -30,17 +30,13 @@ export function ExplainedFigure({
   style,
   children,
 }: ExplainedFigureProps): ReactNode {
-  const showDialog = useDialog();
-  const { title } = FIGURE_EXPLANATIONS[kind];
-  const message = (secondaryKind ? [kind, secondaryKind] : [kind])
-    .map((explainedKind) => FIGURE_EXPLANATIONS[explainedKind].message)
-    .join('\n\n');
+  const showExplanation = useFigureExplanation(kind, secondaryKind);
   return (
     <Touchable
-      aria-label={`${title}, ${value}`}
+      aria-label={`${FIGURE_EXPLANATIONS[kind].title}, ${value}`}
       accessibilityHint={caption ? `${caption}. ${HINT}` : HINT}
       hitSlop={SPACING.sm}
-      onPress={() => showDialog({ title, message, actions: [], cancelLabel: 'Got it' })}
+      onPress={showExplanation}
       style={style}
     >
       {children}

@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FittedText } from '@/components/common/FittedText';
+import { SPACING } from '@/constants/theme';
 
 import { ExplainedFigure } from './ExplainedFigure';
 import { FIGURE_EXPLANATIONS, type FigureKind } from './figureExplanations';
+
+/** The average width of a character of the value, in points. */
+const CHARACTER_WIDTH = 17;
+/** Assumed before the first layout and while the tile is hidden. */
+const MIN_TILE_WIDTH = 130;
 
 interface FigureTileProps {
   kind: FigureKind;
@@ -25,6 +31,7 @@ export function FigureTile({
   captionKind,
   isNegative = false,
 }: FigureTileProps): ReactNode {
+  const [width, setWidth] = useState(MIN_TILE_WIDTH);
   return (
     <ExplainedFigure
       kind={kind}
@@ -33,13 +40,16 @@ export function FigureTile({
       caption={caption}
       style={styles.tile}
     >
-      <Card style={styles.card}>
+      <Card
+        onLayout={({ nativeEvent }) => setWidth(Math.max(MIN_TILE_WIDTH, nativeEvent.layout.width))}
+        style={styles.card}
+      >
         <AppText variant="caption" color="textMuted">
           {FIGURE_EXPLANATIONS[kind].title}
         </AppText>
         <FittedText
           variant="screenTitle"
-          fullSizeLength={10}
+          fullSizeLength={(width - 2 * SPACING.lg) / CHARACTER_WIDTH}
           color={isNegative ? 'negative' : 'text'}
         >
           {value}
