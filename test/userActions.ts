@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { buildNamePattern, type ControlName } from './controlName';
+
 // These actions do not move the clock. Pressing one action twice without advancing the clock by
 // 300 ms is therefore a double tap, and has one effect.
-
-type Name = string | RegExp;
 
 /** A query can render a component that starts another query, so one flush is not enough. */
 const FLUSH_ROUND_COUNT = 4;
@@ -18,25 +18,25 @@ export async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) await runTimers(0);
 }
 
-export async function pressControl(role: string, name: Name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+export async function pressControl(role: string, name: ControlName) {
+  await fireEvent.press(await screen.findByRole(role, { name: buildNamePattern(name) }));
   await flushUpdates();
 }
 
-export function pressButton(name: Name) {
+export function pressButton(name: ControlName) {
   return pressControl('button', name);
 }
 
 /** Presses a chip, a segment or an option row. */
-export function selectOption(name: Name) {
+export function selectOption(name: ControlName) {
   return pressControl('radio', name);
 }
 
-export function openTab(name: Name) {
+export function openTab(name: ControlName) {
   return pressControl('tab', name);
 }
 
-export async function fillField(label: Name, text: string) {
+export async function fillField(label: ControlName, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }

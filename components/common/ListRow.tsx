@@ -14,7 +14,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'a
   labelColor?: ColorName;
   /** A second line below the label. */
   detail?: string;
-  /** The current value, at the right. The accessibility label is "label, value". */
+  /** The current value, at the right. */
   value?: string;
   valueProjectColor?: string;
   leading?: ReactNode;
@@ -39,6 +39,7 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const description = detail ? `${label}. ${detail}` : label;
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>
@@ -71,8 +72,7 @@ export function ListRow({
     <View>
       {onPress ? (
         <Touchable
-          aria-label={value ? `${label}, ${value}` : label}
-          accessibilityHint={detail}
+          aria-label={value ? `${description}, ${value}` : description}
           disabled={isDisabled}
           onPress={onPress}
           style={styles.row}

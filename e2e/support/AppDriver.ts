@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { buildNamePattern, type ControlName } from '../../test/controlName.ts';
+
 /** Thursday 21 January 2027, 15:41 in the configured time zone. */
 const DEFAULT_NOW = '2027-01-21T15:41:00-05:00';
-
-type Name = string | RegExp;
 
 /** Operates the preview as a user does: by role and exact accessible name. */
 export class AppDriver {
@@ -26,35 +26,35 @@ export class AppDriver {
     await this.page.clock.setSystemTime((await this.page.evaluate(() => Date.now())) + durationMs);
   }
 
-  getControl(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
-    return this.page.getByRole(role, { name, exact: true });
+  getControl(role: Parameters<Page['getByRole']>[0], name: ControlName): Locator {
+    return this.page.getByRole(role, { name: buildNamePattern(name) });
   }
 
   /** Returns the visible elements with `text`, except those of covered screens. */
-  getText(text: Name): Locator {
+  getText(text: ControlName): Locator {
     return this.page
       .getByText(text, { exact: true })
       .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
   }
 
   /** Of several matches, presses the one in an open sheet, or else the first. */
-  async pressControl(role: Parameters<Page['getByRole']>[0], name: Name) {
+  async pressControl(role: Parameters<Page['getByRole']>[0], name: ControlName) {
     const matches = this.getControl(role, name);
     await matches.first().waitFor();
     const matchesInSheet = this.page.getByRole('dialog').locator(matches);
     await ((await matchesInSheet.count()) > 0 ? matchesInSheet.last() : matches.first()).click();
   }
 
-  pressButton(name: Name) {
+  pressButton(name: ControlName) {
     return this.pressControl('button', name);
   }
 
   /** Presses a chip, a segment or an option row. */
-  selectOption(name: Name) {
+  selectOption(name: ControlName) {
     return this.pressControl('radio', name);
   }
 
-  openTab(name: Name) {
+  openTab(name: ControlName) {
     return this.pressControl('tab', name);
   }
 
@@ -63,7 +63,7 @@ export class AppDriver {
     await this.page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 
-  fillField(label: Name, text: string) {
+  fillField(label: ControlName, text: string) {
     return this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }
 
