@@ -28,12 +28,12 @@ export function formatRecordDetail({ projects, note, category }: MoneyRecord): s
   return [projectsText, note && category].filter(Boolean).join(' · ');
 }
 
-/** Returns a row's accessibility label: title, amount, detail and schedule. */
+/** Returns a row's accessibility label, with the texts in their visible order. */
 export function formatRecordLabel(
   record: MoneyRecord,
   amountText: string,
   scheduleText: string | null,
 ): string {
-  const parts = [formatRecordTitle(record), amountText, formatRecordDetail(record), scheduleText];
+  const parts = [formatRecordTitle(record), formatRecordDetail(record), amountText, scheduleText];
   return parts.filter(Boolean).join(', ');
 }

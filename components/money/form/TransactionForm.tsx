@@ -59,7 +59,6 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
   const repeatRow = rule ? (
     <ListRow
       label="Repeat"
-      detail="Edit future ones"
       value={FREQUENCY_LABELS[rule.frequency]}
       onPress={() => openRuleModal(rule.id)}
     />
@@ -67,8 +66,13 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
     <RepeatRow startDate={date} />
   );
   const lastOccurrenceDate = transaction ? date : null;
-  const scheduleNotice = frequency && (
-    <ScheduleNotice schedule={{ startDate: date, frequency, lastOccurrenceDate }} />
+  const scheduleNotice = rule ? (
+    <Notice
+      tone="accent"
+      message="Changes apply to this one only. Tap Repeat to edit future ones."
+    />
+  ) : (
+    frequency && <ScheduleNotice schedule={{ startDate: date, frequency, lastOccurrenceDate }} />
   );
 
   return (
