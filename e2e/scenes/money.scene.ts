@@ -1,0 +1,113 @@
+import { test } from '../support/sceneFixtures';
+
+test('Money without data', async ({ app, capture }) => {
+  await app.open('/money/recurring');
+  await app.getText('Nothing repeats yet').waitFor();
+  await capture('recurring-empty');
+  await app.pressButton('Back');
+  await app.openTab('Money');
+  await capture('money-empty');
+  await app.pressButton('Add expense');
+  await capture('transaction-no-project');
+});
+
+test('the Money list with sample data', async ({ app, capture }) => {
+  await app.open('/money?scenario=sample');
+  await app
+    .getControl('button', /payout/)
+    .first()
+    .waitFor();
+  await capture('money-sample');
+  await app.pressButton(/^Filter by project/);
+  await capture('money-project-sheet');
+  await app.selectOption('Inkwell');
+  await capture('money-filtered');
+  await app.pressButton('Search');
+  await app.fillField('Search transactions', 'yacht');
+  await capture('money-no-results');
+  await app.fillField('Search transactions', 'hosting');
+  await capture('money-search');
+  await app.pressButton(/^Shared server/);
+  await capture('transaction-edit');
+  await app.pressButton('Delete expense');
+  await capture('money-undo');
+});
+
+test('a new transaction', async ({ app, capture }) => {
+  await app.open('/money?scenario=sample');
+  await app.pressButton(/^Filter by project/);
+  await app.selectOption('Inkwell');
+  await app.pressButton('New transaction');
+  await app.getControl('textbox', 'Amount').waitFor();
+  await capture('transaction-new');
+  await app.pressButton('Save expense');
+  await capture('transaction-invalid-amount');
+  await app.fillField('Amount', '100.00');
+  await app.pressControl('checkbox', 'Trailmark');
+  await app.selectOption('Percent');
+  await app.fillField('Trailmark share in percent', '40');
+  await app.pressButton('Save expense');
+  await capture('transaction-invalid-split');
+  await app.selectOption('Income');
+  await app.pressButton('New category');
+  await app.fillField('Category', 'Licences');
+  await capture('transaction-income');
+  await app.pickDate('Date', '2024-11-15');
+  await app.pressButton('Repeat, Never');
+  await capture('transaction-repeat-sheet');
+  await app.selectOption('Yearly');
+  await capture('transaction-past-occurrences');
+  await app.pressButton('Close');
+  await capture('transaction-discard-dialog');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Save and add another');
+  await capture('transaction-add-another');
+});
+
+test('Recurring with sample data', async ({ app, capture }) => {
+  await app.open('/money/recurring?scenario=sample');
+  await app.pressButton('New recurring transaction');
+  await app.fillField('Amount', '99');
+  await app.selectOption('Fees');
+  await app.fillField('Note', 'Developer account');
+  await app.pressButton('Repeat, Monthly');
+  await app.selectOption('Yearly');
+  await app.pressButton('Save expense');
+  await app.getText('Developer account').waitFor();
+  await capture('recurring-sample');
+  await app.pressButton(/^Shared server/);
+  await capture('recurring-edit');
+  await app.pickDate('Next date', '2027-01-01');
+  await app.pressButton('Save changes');
+  await capture('recurring-invalid');
+  await app.pressButton('Stop repeating');
+  await capture('recurring-stop-dialog');
+});
+
+test('Money with extreme data', async ({ app, capture }) => {
+  await app.open('/money?scenario=extreme');
+  await app.getText('Today').waitFor();
+  await capture('money-extreme');
+  await app.pressButton(/17 projects/);
+  await capture('transaction-extreme');
+  await app.pressButton('Close');
+  await app.pressButton(/^Recurring/);
+  await capture('recurring-extreme');
+});
+
+test('Money with failing storage', async ({ app, capture }) => {
+  await app.open('/transaction?scenario=sample&storage=failing');
+  await app.fillField('Amount', '49');
+  await app.pressButton('Save expense');
+  await capture('transaction-failed-save');
+});
+
+test('Money with unreadable storage', async ({ app, capture }) => {
+  await app.open('/money/recurring?storage=unreadable');
+  await capture('recurring-load-error');
+  await app.pressButton('Back');
+  await app.openTab('Money');
+  await capture('money-load-error');
+  await app.pressButton('New transaction');
+  await capture('transaction-load-error');
+});
