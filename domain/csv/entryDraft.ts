@@ -88,6 +88,15 @@ function describeMissingTime({ start, end }: ParsedRow): string {
   return end.time ? 'There is no start time and no duration' : 'There is no duration';
 }
 
+function getRowDurationMs(row: ParsedRow, unit: DurationUnit): number {
+  const { durationCell } = row;
+  if (!durationCell) throw new ValidationError(describeMissingTime(row));
+  if (unit !== 'hours' && DECIMAL_OR_GROUPED.test(durationCell)) {
+    throw createCellError(durationCell, 'a clear number. Write it without a thousands separator');
+  }
+  return requireDuration(durationCell, unit);
+}
+
 /** Determines when `row` started and ended, or throws a ValidationError with the reason. */
 export function resolveRow(
   row: ParsedRow,
@@ -115,11 +124,7 @@ export function resolveRow(
   if (start.time && hasRunningTimers) {
     throw new ValidationError('There is no stop time. The timer was still running');
   }
-  if (!durationCell) throw new ValidationError(describeMissingTime(row));
-  if (durationUnit !== 'hours' && DECIMAL_OR_GROUPED.test(durationCell)) {
-    throw createCellError(durationCell, 'a clear number. Write it without a thousands separator');
-  }
-  const spanMs = requireDuration(durationCell, durationUnit) + pausedMs;
+  const spanMs = getRowDurationMs(row, durationUnit) + pausedMs;
   if (start.time && hasStartTimes) {
     const startMs = getInstant(date, start.time);
     return createDraft(row, { startMs, endMs: startMs + spanMs, pausedMs });
