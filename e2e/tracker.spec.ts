@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 const MINUTE_MS = 60_000;
+const TIMER_BANNER = /\d:\d\d:\d\d/;
 
 test('a timer keeps counting across a reload and is saved to the time log', async ({ app }) => {
   await app.open('/time?scenario=sample');
@@ -10,7 +11,7 @@ test('a timer keeps counting across a reload and is saved to the time log', asyn
   await app.selectOption('Design');
   await app.fillField('Note', 'Elevation profile');
   await app.pressButton('Start timer');
-  const banner = app.getControl('button', /^Timer: Trailmark, Design/);
+  const banner = app.getControl('button', TIMER_BANNER);
   await expect(banner).toBeVisible();
 
   await app.advanceClock(90 * MINUTE_MS);
@@ -55,7 +56,7 @@ test('the Deep Work set-up is kept while the distraction picker is open', async 
   await app.pressButton('Deep Work');
   await app.selectOption('90 minutes');
 
-  await app.pressButton('Choose apps to block');
+  await app.pressButton(/No apps selected/);
   await expect(app.getText('Track time')).toBeHidden();
   await app.pressButton('Close');
 
@@ -68,7 +69,7 @@ test('the timer sheet keeps a note through Keep editing and closes on Save', asy
 }) => {
   await app.open('/?scenario=sample');
   await app.pressButton('Start timer for Inkwell');
-  await app.pressButton(/^Timer: /);
+  await app.pressButton(TIMER_BANNER);
   await app.fillField('Note', 'Footnote parser');
 
   await app.pressButton('Close sheet');

@@ -6,9 +6,8 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { usePauseToggle } from '@/components/deepWork/usePauseToggle';
 import { RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
-import { type Formatter, useFormatter } from '@/contexts/LocaleContext';
 import { useTrackerActions } from '@/contexts/TrackerContext';
-import { type DeepWorkSession, getPlannedEndMs } from '@/domain/deepWork';
+import type { DeepWorkSession } from '@/domain/deepWork';
 import type { LiveTracker } from '@/domain/liveTracker';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
@@ -17,16 +16,6 @@ interface BannerFrameProps {
   style: ViewStyle;
   contentStyle: ViewStyle;
   children: ReactNode;
-}
-
-/** Names an instant instead of the clock's value, so that the label does not change each second. */
-function getAccessibilityLabel(tracker: LiveTracker, { formatTime }: Formatter): string {
-  const subject = `${tracker.project.name}, ${tracker.activity.name}`;
-  if (tracker.kind === 'timer') {
-    return `Timer: ${subject}, since ${formatTime(tracker.timer.startMs)}`;
-  }
-  if (tracker.session.state === 'paused') return `Deep Work: ${subject}, paused`;
-  return `Deep Work: ${subject}, until ${formatTime(getPlannedEndMs(tracker.session))}`;
 }
 
 function PauseButton({ session }: { session: DeepWorkSession }): ReactNode {
@@ -51,7 +40,6 @@ export function BannerFrame({
   children,
 }: BannerFrameProps): ReactNode {
   const styles = useStyles();
-  const formatter = useFormatter();
   const { openLiveTracker, stopTracker } = useTrackerActions();
   return (
     <Animated.View
@@ -60,7 +48,7 @@ export function BannerFrame({
       style={[styles.frame, style]}
     >
       <Touchable
-        aria-label={getAccessibilityLabel(tracker, formatter)}
+        accessibilityHint={tracker.kind === 'timer' ? 'Opens the timer' : 'Opens Deep Work'}
         onPress={() => openLiveTracker(tracker)}
         style={contentStyle}
       >

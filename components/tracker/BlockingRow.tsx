@@ -29,7 +29,7 @@ export function BlockingRow({ isOn, onChange, onOpenPicker }: BlockingRowProps):
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={hasSelection ? 'Change apps to block' : 'Choose apps to block'}
+        accessibilityHint="Opens the choice of apps to block"
         onPress={onOpenPicker}
         style={styles.link}
       >

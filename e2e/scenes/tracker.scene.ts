@@ -4,7 +4,7 @@ import { test } from '../support/sceneFixtures';
 const TICK_INTERVAL_MS = 1000;
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const TIMER_BANNER = /^Timer: /;
+const TIMER_BANNER = /\d:\d\d:\d\d/;
 
 async function advancePastTick(app: AppDriver, durationMs: number) {
   await app.advanceClock(durationMs);

@@ -7,7 +7,7 @@ import { elapseMinutes, renderTrackerApp, renderWithSession } from '../trackerAc
 import { advanceMinutes, readEntries, readLiveTracker, startTestSession } from '../trackerFixtures';
 import { fillField, flushUpdates, pressButton } from '../userActions';
 
-const BANNER_LABEL = 'Deep Work: Inkwell, Coding, until 9:50 AM';
+const BANNER_LABEL = /Inkwell.*so far/;
 
 describe('running screen', () => {
   test('reopens at launch with the remaining time', async () => {

@@ -11,7 +11,7 @@ import {
 } from '../trackerFixtures';
 import { fillField, flushUpdates, pickDate, pressButton, selectOption } from '../userActions';
 
-const BANNER_LABEL = 'Timer: Inkwell, Coding, since 9:00 AM';
+const BANNER_LABEL = /Inkwell.*\d:\d\d:\d\d/;
 
 describe('banner', () => {
   test.each([

@@ -205,7 +205,7 @@ describe('Track time sheet', () => {
     await openTrackerSheet('Deep Work');
     for (const choice of choices) await selectOption(choice);
 
-    await pressButton('Choose apps to block');
+    await pressButton(/No apps selected/);
     expect(screen.queryByText('Track time')).toBeNull();
     await pressButton('Close');
 
