@@ -5,7 +5,7 @@ const FIRST_ROW = /^Launch post, Inkwell, Marketing, 11:05 AM/;
 
 test.beforeEach(({ app }) => app.open('/time?scenario=sample'));
 
-test('a manual entry is listed with its cost after a relaunch', async ({ app }) => {
+test('a manual entry is listed with its cost after a reload', async ({ app }) => {
   const row = app.getControl('button', /^Press kit, .*1:00 PM, 1h 30m, \$75\.00$/);
   await app.pressButton('Log time');
   await app.pickDate('Start', '2027-01-21T13:00');
@@ -14,7 +14,7 @@ test('a manual entry is listed with its cost after a relaunch', async ({ app }) 
   await app.pressButton('Save entry');
   await row.waitFor();
 
-  await app.open('/time');
+  await app.reload();
 
   await expect(row).toBeVisible();
 });

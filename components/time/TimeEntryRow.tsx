@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { SwipeableRow } from '@/components/list/SwipeableRow';
@@ -11,11 +12,10 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { TimeLogItem } from '@/database/timeLog';
 import { getProjectColors } from '@/utils/projectColors';
 
-import { formatEntryTexts } from './entryTexts';
+import { formatEntryTexts, OVERLAP_TEXT } from './entryTexts';
 
 /** Below this window width, divided by the font scale, a row's texts wrap. */
 const MIN_SINGLE_LINE_WIDTH = 340;
-const NO_BREAK_SPACE = '\u00A0';
 
 interface TimeEntryRowProps {
   entry: TimeLogItem;
@@ -33,16 +33,10 @@ export function TimeEntryRow({
   onRestart,
   ...rowProps
 }: TimeEntryRowProps): ReactNode {
-  const texts = formatEntryTexts(entry, useFormatter());
+  const texts = formatEntryTexts(entry, showsProjectName, useFormatter());
   const { solid } = getProjectColors(entry.projectColor, useTheme());
   const { width, fontScale } = useWindowDimensions();
   const lineCount = width / fontScale < MIN_SINGLE_LINE_WIDTH ? 2 : 1;
-  // The overlap warning replaces the activity, so that the start time stays visible.
-  const details = [
-    showsProjectName && entry.projectName,
-    !entry.hasOverlap && texts.activity,
-    texts.start.replace(' ', NO_BREAK_SPACE),
-  ];
 
   const accessory =
     entry.projectStatus === 'archived' ? (
@@ -68,34 +62,22 @@ export function TimeEntryRow({
     >
       <View style={[styles.colorBar, { backgroundColor: solid }]} />
       <View style={styles.fill}>
-        <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={lineCount} style={styles.fill}>
-            {texts.title}
-          </AppText>
-          <AppText weight="semibold" isTabular>
-            {texts.duration}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <View style={styles.details}>
-            {entry.source === 'deepwork' && <Icon name="flash" size={13} color="warning" />}
-            {entry.hasOverlap && <Icon name="warning" size={13} color="warning" />}
-            <AppText
-              variant="caption"
-              color="textMuted"
-              numberOfLines={lineCount}
-              style={styles.fill}
-            >
-              {entry.hasOverlap && (
-                <AppText variant="caption" color="warning">
-                  {'Overlaps · '}
-                </AppText>
-              )}
-              {details.filter(Boolean).join(' · ')}
-            </AppText>
-          </View>
-          <AppText variant="caption" color="textMuted" isTabular style={styles.cost}>
-            {texts.cost}
+        <AppText weight="semibold" numberOfLines={lineCount}>
+          {texts.title}
+        </AppText>
+        <View style={styles.details}>
+          {entry.source === 'deepwork' && <Icon name="flash" size={13} color="warning" />}
+          {entry.hasOverlap && <Icon name="warning" size={13} color="warning" />}
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={lineCount}
+            style={styles.fill}
+          >
+            {entry.hasOverlap && (
+              <AppText variant="caption" color="warning">{`${OVERLAP_TEXT} · `}</AppText>
+            )}
+            {texts.details}
           </AppText>
         </View>
         {texts.nextDayPart !== null && (
@@ -104,6 +86,14 @@ export function TimeEntryRow({
           </AppText>
         )}
       </View>
+      <View style={styles.figures}>
+        <AppText weight="semibold" isTabular>
+          {texts.duration}
+        </AppText>
+        <FittedText variant="caption" fullSizeLength={12} color="textMuted" isTabular>
+          {texts.cost}
+        </FittedText>
+      </View>
     </SwipeableRow>
   );
 }
@@ -111,8 +101,7 @@ export function TimeEntryRow({
 const styles = StyleSheet.create({
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.round },
   fill: { flex: 1 },
-  line: { flexDirection: 'row', gap: SPACING.sm },
-  details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  cost: { flexShrink: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  figures: { maxWidth: '45%', alignItems: 'flex-end', marginLeft: -SPACING.xs },
   archivedMark: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

@@ -7,33 +7,45 @@ import { formatDuration } from '@/utils/durationFormat';
 
 /** The start of a note's first line. A screen reader would otherwise read the whole note. */
 const TITLE_PATTERN = /^.{1,120}/u;
+const NO_BREAK_SPACE = '\u00A0';
+
+export const OVERLAP_TEXT = 'Overlaps';
 
 interface EntryTexts {
   title: string;
-  /** Null when the activity is the title. */
-  activity: string | null;
-  start: string;
-  duration: string;
-  cost: string;
+  details: string;
   /** Explains why the day's total is less than the sum of its rows. Null within one day. */
   nextDayPart: string | null;
+  duration: string;
+  cost: string;
+  /** Starts with the visible texts in their order, so that voice control finds the row. */
   accessibilityLabel: string;
 }
 
-export function formatEntryTexts(entry: TimeLogItem, formatter: Formatter): EntryTexts {
-  const title = TITLE_PATTERN.exec(entry.note)?.[0] ?? entry.activityName;
-  const activity = title === entry.activityName ? null : entry.activityName;
-  const start = formatter.formatTime(entry.startMs);
-  const duration = formatDuration(getEntryDurationMs(entry));
-  const cost = formatter.formatMoney(entry.costMinor);
+export function formatEntryTexts(
+  entry: TimeLogItem,
+  showsProjectName: boolean,
+  { formatMoney, formatTime }: Formatter,
+): EntryTexts {
+  const { activityName, hasOverlap } = entry;
+  const title = TITLE_PATTERN.exec(entry.note)?.[0] ?? activityName;
+  const activity = title !== activityName && activityName;
+  // The overlap warning replaces the activity, so that the start time stays visible.
+  const names = [showsProjectName && entry.projectName, !hasOverlap && activity].filter(Boolean);
+  const start = formatTime(entry.startMs);
+  const details = [...names, start.replace(' ', NO_BREAK_SPACE)].join(' · ');
   const nextDayMs = prorateEntryAfter(entry, getDayStart(entry.date, 1).getTime()).durationMs;
   const nextDayPart = nextDayMs > 0 ? `${formatDuration(nextDayMs)} after midnight` : null;
-  const marks = [
+  const duration = formatDuration(getEntryDurationMs(entry));
+  const cost = formatMoney(entry.costMinor);
+
+  const warning = hasOverlap && OVERLAP_TEXT;
+  const visibleTexts = [title, warning, ...names, start, nextDayPart, duration, cost];
+  const additionalTexts = [
+    hasOverlap && activity,
     entry.source === 'deepwork' && 'Deep Work',
-    entry.hasOverlap && 'overlaps another entry',
     entry.projectStatus === 'archived' && 'archived project',
   ];
-  const labelParts = [title, entry.projectName, activity, start, duration, cost, nextDayPart];
-  const accessibilityLabel = [...labelParts, ...marks].filter(Boolean).join(', ');
-  return { title, activity, start, duration, cost, nextDayPart, accessibilityLabel };
+  const accessibilityLabel = [...visibleTexts, ...additionalTexts].filter(Boolean).join(', ');
+  return { title, details, nextDayPart, duration, cost, accessibilityLabel };
 }

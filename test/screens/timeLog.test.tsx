@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { findLiveTracker } from '@/database/liveTracker';
 
@@ -63,7 +64,7 @@ describe('rows', () => {
   test('both overlapping entries have a warning', async () => {
     await renderLog();
 
-    expect(screen.getAllByRole('button', { name: /overlaps another entry$/ })).toHaveLength(2);
+    expect(screen.getAllByRole('button', { name: /, Overlaps, / })).toHaveLength(2);
   });
 
   test('a Deep Work entry is marked', async () => {
@@ -259,6 +260,17 @@ describe('editor pane', () => {
     await pressButton('Save entry');
 
     expect(screen.getByLabelText('Duration')).toHaveDisplayValue('2h 00m');
+  });
+
+  test('Android Back closes the pane', async () => {
+    await renderLog({ windowSize: 'wide' });
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton(INBOX_ROW);
+    const pressBack = addListenerSpy.mock.lastCall?.[1] as () => void;
+
+    await act(() => pressBack());
+
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
   });
 
   test('deleting the open entry from the list closes the pane', async () => {
