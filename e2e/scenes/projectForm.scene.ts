@@ -19,7 +19,7 @@ for (const [scenario, cardName] of [
   ['sample', /^Inkwell/],
   ['extreme', /^🚀 Project 1/],
 ] as const) {
-  test(`a ${scenario} project`, async ({ app, capture }) => {
+  test(`a project of the ${scenario} scenario`, async ({ app, capture }) => {
     await app.open(`/?scenario=${scenario}`);
     await app.pressButton(cardName);
     await app.pressButton('Project menu');

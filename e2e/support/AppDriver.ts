@@ -60,7 +60,7 @@ export class AppDriver {
 
   async closeSheet() {
     await this.pressButton('Close sheet');
-    await this.page.getByRole('dialog').waitFor({ state: 'detached' });
+    await this.page.locator('[role="dialog"]').waitFor({ state: 'detached' });
   }
 
   fillField(label: ControlName, text: string) {

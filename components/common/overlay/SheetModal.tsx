@@ -118,6 +118,7 @@ export function SheetModal({
           role="dialog"
           aria-label={title}
           aria-modal
+          aria-hidden={!isOpen}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
         >
