@@ -1,8 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { subMonths } from 'date-fns/subMonths';
-
 import { addCalendarDays, getCalendarDate, getDayStart } from './calendarDate';
 
 /** Calendar dates. Both are inclusive. */
@@ -24,11 +19,13 @@ export type BucketUnit = 'day' | 'week' | 'month';
 const MAX_DAY_BUCKET_COUNT = 31;
 const MAX_WEEK_BUCKET_COUNT = 26;
 
-function getMonthRange(today: string, monthsAgo: number): DateRange {
-  const month = subMonths(getDayStart(today), monthsAgo);
+function getMonthRange(date: string, monthsAgo: number): DateRange {
+  const day = getDayStart(date);
+  const monthIndex = day.getMonth() - monthsAgo;
   return {
-    startDate: getCalendarDate(startOfMonth(month)),
-    endDate: getCalendarDate(endOfMonth(month)),
+    startDate: getCalendarDate(new Date(day.getFullYear(), monthIndex, 1)),
+    // Day 0 is the last day of the previous month.
+    endDate: getCalendarDate(new Date(day.getFullYear(), monthIndex + 1, 0)),
   };
 }
 
@@ -72,9 +69,8 @@ export function getWeekRange(date: string, weekStart: number): DateRange {
 }
 
 export function selectBucketUnit({ startDate, endDate }: DateRange): BucketUnit {
-  const dayCount = differenceInCalendarDays(getDayStart(endDate), getDayStart(startDate)) + 1;
-  if (dayCount <= MAX_DAY_BUCKET_COUNT) return 'day';
-  return dayCount <= MAX_WEEK_BUCKET_COUNT * 7 ? 'week' : 'month';
+  if (endDate < addCalendarDays(startDate, MAX_DAY_BUCKET_COUNT)) return 'day';
+  return endDate < addCalendarDays(startDate, MAX_WEEK_BUCKET_COUNT * 7) ? 'week' : 'month';
 }
 
 function getUnitEndDate(date: string, unit: BucketUnit, weekStart: number): string {
@@ -84,7 +80,7 @@ function getUnitEndDate(date: string, unit: BucketUnit, weekStart: number): stri
     case 'week':
       return getWeekRange(date, weekStart).endDate;
     case 'month':
-      return getCalendarDate(endOfMonth(getDayStart(date)));
+      return getMonthRange(date, 0).endDate;
   }
 }
 

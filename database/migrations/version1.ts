@@ -116,6 +116,7 @@ CREATE TABLE transactions (
 CREATE INDEX transactions_by_date ON transactions (date, created_at_ms, id, category_key, note_key);
 CREATE INDEX transactions_by_category
   ON transactions (type, category_key, date, amount_minor, created_at_ms);
+CREATE INDEX transactions_by_type ON transactions (type, date, amount_minor);
 CREATE INDEX transactions_by_rule
   ON transactions (recurring_rule_id) WHERE recurring_rule_id IS NOT NULL;
 

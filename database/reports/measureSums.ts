@@ -5,17 +5,8 @@ import type { Report } from './report';
 
 type Measure = keyof Totals;
 
-// A running timer has no end and a cost of 0, so it adds nothing to either sum.
-const BUCKET_ENTRIES = 'FROM time_entries WHERE start_ms >= from_ms AND start_ms < to_ms';
-const BUCKET_ALLOCATIONS = 'FROM allocations WHERE date >= from_date AND date <= to_date';
-
-/** Unlike sum(), total() is 0 for no rows. It adds integers exactly. */
-const MEASURE_SQL: Record<Measure, string> = {
-  durationMs: `SELECT total(end_ms - start_ms - paused_ms) ${BUCKET_ENTRIES}`,
-  timeCostMinor: `SELECT total(cost_minor) ${BUCKET_ENTRIES}`,
-  incomeMinor: `SELECT total(amount_minor) ${BUCKET_ALLOCATIONS} AND type = 'income'`,
-  expenseMinor: `SELECT total(amount_minor) ${BUCKET_ALLOCATIONS} AND type = 'expense'`,
-};
+const TIME_BOUNDS = 'start_ms >= from_ms AND start_ms < to_ms';
+const DATE_BOUNDS = 'date >= from_date AND date <= to_date';
 
 const FOREIGN_KEYS = {
   projects: { column: 'project_id', property: 'projectId' },
@@ -30,13 +21,34 @@ interface Grouping {
 
 type MeasureRow = Partial<Totals> & { id?: string };
 
+/**
+ * Unlike sum(), total() is 0 for no rows; it also adds integers exactly. A running timer has no
+ * end and a cost of 0, so it adds nothing.
+ */
+function buildMeasureSql(measure: Measure, conditions: string): string {
+  // Allocations sum to their transaction, so a sum over all projects reads the smaller table.
+  const moneyTable = conditions === '' ? 'transactions' : 'allocations';
+  const entries = `FROM time_entries WHERE ${TIME_BOUNDS} ${conditions}`;
+  const amounts = `FROM ${moneyTable} WHERE ${DATE_BOUNDS} ${conditions}`;
+  switch (measure) {
+    case 'durationMs':
+      return `SELECT total(end_ms - start_ms - paused_ms) ${entries}`;
+    case 'timeCostMinor':
+      return `SELECT total(cost_minor) ${entries}`;
+    case 'incomeMinor':
+      return `SELECT total(amount_minor) ${amounts} AND type = 'income'`;
+    case 'expenseMinor':
+      return `SELECT total(amount_minor) ${amounts} AND type = 'expense'`;
+  }
+}
+
 /** The statement counts each entry whole in the bucket in which it starts. */
 function buildStatement(report: Report, measures: Measure[], grouping?: Grouping): string {
   const conditions = grouping
     ? `AND ${FOREIGN_KEYS[grouping.table].column} = ${grouping.table}.id ${report.filter.sql}`
     : report.filter.sql;
   // A correlated subquery scans one index range per row; GROUP BY would sort.
-  const sums = measures.map((measure) => `(${MEASURE_SQL[measure]} ${conditions}) AS ${measure}`);
+  const sums = measures.map((measure) => `(${buildMeasureSql(measure, conditions)}) AS ${measure}`);
   // LIMIT -1 prevents subquery flattening, which would decode the bounds once per sum.
   return `
     SELECT ${[...(grouping?.columns ?? []), ...sums].join(', ')}
