@@ -61,7 +61,7 @@ export function DonutChart({
 
   const gesture = useChartTap(toggleSlice);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={summary} style={styles.donut}>
         <ChartEntrance dataKey={dataKey} originX={OUTER_RADIUS} originY={OUTER_RADIUS}>
           <PolarChart

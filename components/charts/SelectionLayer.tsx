@@ -29,7 +29,7 @@ export function SelectionLayer<Bucket>({
   const isInRightHalf = cursorX > plot.width / 2;
   const tooltipOffset = Math.min(cursorX, plot.width - cursorX) + SPACING.lg;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {bucket !== undefined && (
           <View style={[styles.selection, isInRightHalf && styles.reversed]}>

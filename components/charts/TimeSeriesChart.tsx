@@ -5,13 +5,13 @@ import { SPACING } from '@/constants/theme';
 import type { ChartUnit } from '@/domain/charts/timeSeries';
 import { createValueAxis } from '@/domain/charts/valueAxis';
 import type { DateRange } from '@/domain/dateRange';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { TimeLabels, ValueLabels } from './AxisLabels';
 import { ChartEntrance } from './ChartEntrance';
 import { getValueY, type Plot } from './plotGeometry';
 import { SelectionLayer, type SelectionLayerProps } from './SelectionLayer';
 import { SeriesCanvas, type SeriesCanvasProps } from './SeriesCanvas';
-import { useMeasuredSize } from './useMeasuredSize';
 
 interface TimeSeriesChartProps<Bucket>
   extends Omit<SelectionLayerProps<Bucket>, 'plot'>, Omit<SeriesCanvasProps, 'plot'> {

@@ -1,6 +1,5 @@
 import { getAxisFraction, type ValueAxis } from '@/domain/charts/valueAxis';
-
-import type { Size } from './useMeasuredSize';
+import type { Size } from '@/hooks/useMeasuredSize';
 
 /** Space above and below the axis, for the stroke of a line at either end of it. */
 export const PLOT_INSET = 6;

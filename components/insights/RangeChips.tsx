@@ -2,7 +2,6 @@ import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from '
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 
-import { useMeasuredSize } from '@/components/charts/useMeasuredSize';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { formatPeriod } from '@/components/period/periodLabels';
@@ -10,6 +9,7 @@ import { PeriodSheet } from '@/components/period/PeriodSheet';
 import { SPACING } from '@/constants/theme';
 import type { Period } from '@/domain/dateRange';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 const CHIP_PRESETS = ['7days', '30days', '90days', '12months', 'allTime'] as const;
 const SHEET_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;

@@ -4,10 +4,10 @@ import { View, type ViewProps } from 'react-native';
 import { CartesianChart, HorizontalBar } from 'victory-native';
 
 import { ChartEntrance } from '@/components/charts/ChartEntrance';
-import { useMeasuredSize } from '@/components/charts/useMeasuredSize';
 import { ZeroLine } from '@/components/charts/ZeroLine';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { RankedProject, RoiScale } from '@/domain/charts/roiRanking';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { getProjectColors } from '@/utils/projectColors';
 
 const BAR_HEIGHT = 16;
