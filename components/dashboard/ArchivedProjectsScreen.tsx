@@ -30,11 +30,11 @@ function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactN
       layout={LinearTransition.duration(TRANSITION_MS)}
       style={styles.row}
     >
+      <ProjectMonogram project={project} />
       <View style={styles.project}>
         <ListRow
           label={project.name}
           detail={`Profit ${profitText} · ${formatDuration(allTimeTotals.durationMs)}`}
-          leading={<ProjectMonogram project={project} />}
           trailing={null}
           onPress={() => router.navigate(`/projects/${project.id}`)}
         />
@@ -86,6 +86,6 @@ export function ArchivedProjectsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  project: { flex: 1, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
+  project: { flex: 1, marginLeft: -SPACING.xs, paddingVertical: SPACING.xs },
 });

@@ -52,11 +52,11 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
   ];
   const accessibilityLabel = [
     project.name,
+    releaseText,
     `Profit ${profitText}`,
     `ROI ${formatter.formatPercent(roiPercent)}`,
     ...figures.map(({ label, value }) => `${label} ${value}`),
     ...(progress ? [progress.label] : []),
-    latestRelease ? `Last release ${releaseText}` : releaseText,
   ].join(', ');
 
   return (
@@ -68,17 +68,14 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
       >
         <Card style={styles.fill}>
           <View style={styles.header}>
-            <ProjectMonogram project={project} size={42} />
-            <View style={styles.texts}>
-              <AppText variant="heading" numberOfLines={2}>
-                {project.name}
+            <AppText variant="heading" numberOfLines={2}>
+              {project.name}
+            </AppText>
+            <View style={styles.release}>
+              <Icon name="rocket-outline" size={13} color="textMuted" />
+              <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.texts}>
+                {releaseText}
               </AppText>
-              <View style={styles.release}>
-                <Icon name="rocket-outline" size={13} color="textMuted" />
-                <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.texts}>
-                  {releaseText}
-                </AppText>
-              </View>
             </View>
           </View>
           <View style={styles.trend}>
@@ -106,6 +103,9 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
           {progress && <ProjectProgress progress={progress} color={color} />}
         </Card>
       </Touchable>
+      <View style={styles.monogram}>
+        <ProjectMonogram project={project} size={MIN_TOUCH_SIZE} />
+      </View>
       <View style={styles.quickStart}>
         <QuickStartButton project={project} />
       </View>
@@ -117,15 +117,16 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   header: {
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
+    paddingLeft: MIN_TOUCH_SIZE + SPACING.md,
     paddingRight: MIN_TOUCH_SIZE + SPACING.sm,
   },
   texts: { flex: 1 },
   release: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   trend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: -2 },
   profit: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  // A sibling of the card's button, because screen readers do not reach a nested control.
+  // These overlay the card's button, so that it contains only the text of its accessibility label
+  // and no nested control.
+  monogram: { position: 'absolute', top: SPACING.lg, left: SPACING.lg, pointerEvents: 'none' },
   quickStart: { position: 'absolute', top: SPACING.lg, right: SPACING.lg },
 });

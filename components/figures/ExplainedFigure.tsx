@@ -7,15 +7,13 @@ import { SPACING } from '@/constants/theme';
 import { FIGURE_EXPLANATIONS, type FigureKind } from './figureExplanations';
 import { useFigureExplanation } from './useFigureExplanation';
 
-const HINT = 'Explains this figure';
-
 interface ExplainedFigureProps {
   kind: FigureKind;
   /** The formatted figure. The accessibility label is "name of the figure, value". */
   value: string;
   /** A second figure inside the same control. Its explanation follows the first. */
   secondaryKind?: FigureKind;
-  /** Other text inside the control, which screen readers announce after the label. */
+  /** Other text inside the control. It is appended to the accessibility label. */
   caption?: string;
   style?: ViewProps['style'];
   children: ReactNode;
@@ -31,10 +29,11 @@ export function ExplainedFigure({
   children,
 }: ExplainedFigureProps): ReactNode {
   const showExplanation = useFigureExplanation(kind, secondaryKind);
+  const label = `${FIGURE_EXPLANATIONS[kind].title}, ${value}`;
   return (
     <Touchable
-      aria-label={`${FIGURE_EXPLANATIONS[kind].title}, ${value}`}
-      accessibilityHint={caption ? `${caption}. ${HINT}` : HINT}
+      aria-label={caption ? `${label}. ${caption}` : label}
+      accessibilityHint="Explains this figure"
       hitSlop={SPACING.sm}
       onPress={showExplanation}
       style={style}
