@@ -45,7 +45,7 @@ export function findSpanError(span: EntrySpan): { field: keyof EntrySpan; messag
 }
 
 /** Zod refinement for any object with an entry's span fields. */
-export function refineEntrySpan(span: EntrySpan, context: z.RefinementCtx): void {
+function refineEntrySpan(span: EntrySpan, context: z.RefinementCtx): void {
   const error = findSpanError(span);
   if (error) context.addIssue({ code: 'custom', path: [error.field], message: error.message });
 }
