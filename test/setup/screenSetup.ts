@@ -16,6 +16,9 @@ const { configureReanimatedLogger, ReanimatedLogLevel } =
   jest.requireActual('react-native-reanimated');
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+// Records that a test file builds at its top level also get the fixed clock.
+jest.useFakeTimers({ now: DEFAULT_NOW_MS });
+
 beforeEach(() => {
   jest.useFakeTimers({ now: DEFAULT_NOW_MS });
 });
