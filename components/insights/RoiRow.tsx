@@ -34,7 +34,7 @@ export function RoiRow({ project, height, tooltipSide, onPress }: RoiRowProps): 
   return (
     <View style={tooltipSide && styles.selected}>
       <Touchable
-        aria-label={[name, `ROI ${roiText}`, breakEvenText].filter(Boolean).join(', ')}
+        aria-label={[`ROI of ${name}`, roiText, breakEvenText].filter(Boolean).join(', ')}
         accessibilityHint={`${profitText} ${costText}`}
         onPress={onPress}
         style={[styles.row, { height }]}

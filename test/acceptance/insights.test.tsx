@@ -16,5 +16,5 @@ test('acceptance 9: income 500, expense 100 and time cost 150 give profit 250 an
 
   expect(screen.getByRole('button', { name: 'Profit, +$250' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'ROI, 100 %' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Inkwell, ROI 100 %' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'ROI of Inkwell, 100 %' })).toBeOnTheScreen();
 });

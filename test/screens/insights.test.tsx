@@ -92,7 +92,7 @@ describe('states', () => {
     const timeEntries = [buildTimeEntry(project, activity, { rateSnapshotMinor: 0 })];
     await renderInsights({ records: { projects: [project], activities: [activity], timeEntries } });
 
-    expectButton('Inkwell, ROI —');
+    expectButton('ROI of Inkwell, —');
     expect(screen.getByText('No expenses in this range')).toBeOnTheScreen();
   });
 });
@@ -103,13 +103,14 @@ describe('figures', () => {
     async (windowSize) => {
       await renderInsights({ windowSize });
 
-      [
-        'Profit, +$250',
-        'Income, $500',
-        'Cost, $250',
-        'Cash profit, +$400',
-        'Earned per hour, $133.33',
-      ].forEach(expectButton);
+      const expectedNames = [
+        /^Profit, \+\$250/,
+        /^Income, \$500/,
+        /^Cost, \$250/,
+        /^Cash profit, \+\$400/,
+        /^Earned per hour, \$133\.33/,
+      ];
+      expectedNames.forEach(expectButton);
       expect(screen.getByText('ROI 100 %')).toBeOnTheScreen();
     },
   );
@@ -127,7 +128,7 @@ describe('figures', () => {
 
     await selectOption('7 days');
 
-    expectButton('Trailmark, ROI —, $80 to break even');
+    expectButton('ROI of Trailmark, —, $80 to break even');
   });
 });
 
@@ -233,7 +234,7 @@ describe('charts', () => {
   test('tapping an ROI row shows its profit and cost', async () => {
     await renderInsights();
 
-    await pressButton('Inkwell, ROI 100 %');
+    await pressButton('ROI of Inkwell, 100 %');
 
     expect(screen.getByText('on a cost of $250')).toBeOnTheScreen();
   });
