@@ -17,6 +17,7 @@ import { formatShortDuration } from '@/utils/durationFormat';
 
 /** Longer text is truncated. The release form shows all of it. */
 const MAX_LINE_COUNTS = { whatShipped: 10, why: 5 };
+const WHY_LABEL = 'Why it mattered';
 
 interface ReleaseCardProps {
   entry: ChangelogEntry;
@@ -40,15 +41,14 @@ export function ReleaseCard({ entry, onDelete }: ReleaseCardProps): ReactNode {
   const title = getReleaseTitle(entry.release);
   const dateText = version ? formatDate(shippedOn) : '';
   const effortText = formatEffort(entry, formatter);
+  const visibleTexts = [title, dateText, whatShipped, why && `${WHY_LABEL}: ${why}`, effortText];
 
   return (
     <Card style={styles.card}>
       <View style={styles.clip}>
         <SwipeableRow
           recordId={id}
-          accessibilityLabel={[title, dateText, whatShipped, why, effortText]
-            .filter(Boolean)
-            .join(', ')}
+          accessibilityLabel={visibleTexts.filter(Boolean).join(', ')}
           onPress={() => router.navigate(`/release?id=${id}`)}
           onDelete={() => onDelete(id)}
         >
@@ -65,7 +65,7 @@ export function ReleaseCard({ entry, onDelete }: ReleaseCardProps): ReactNode {
             {why !== '' && (
               <View>
                 <AppText variant="caption" weight="semibold" color="textMuted">
-                  Why it mattered
+                  {WHY_LABEL}
                 </AppText>
                 <AppText
                   variant="label"

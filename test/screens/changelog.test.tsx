@@ -57,7 +57,7 @@ describe('changelog', () => {
     await pressButton('Save release');
 
     expect(screen.getByRole('button', { name: /^2\.3,/ })).toHaveAccessibleName(
-      /15 Dec 2026, First release, More yearly plans/,
+      /15 Dec 2026, First release, Why it mattered: More yearly plans/,
     );
   });
 
