@@ -19,7 +19,7 @@ test('blocking and alerts denied', async ({ app, capture }) => {
   await app.pressButton('Change selection');
   await capture('distractions-denied');
   await app.pressButton('Close');
-  await app.getControl('button', 'Alerts, Off').scrollIntoViewIfNeeded();
+  await app.getControl('button', /^Alerts.*, Off$/).scrollIntoViewIfNeeded();
   await capture('settings-permissions-denied');
 });
 
@@ -35,7 +35,7 @@ test('blocking unreachable', async ({ app, capture }) => {
 
 test('blocking unsupported and alerts inexact, as on Android', async ({ app, capture }) => {
   await app.open('/settings?blocker=unsupported&alerts=inexact');
-  await app.getControl('button', 'Alerts, May be late').scrollIntoViewIfNeeded();
+  await app.getControl('button', /^Alerts.*, May be late$/).scrollIntoViewIfNeeded();
   await capture('settings-blocking-unsupported');
   await app.open('/distractions?blocker=unsupported');
   await capture('distractions-unsupported');

@@ -9,7 +9,7 @@ import { pressButton } from '../userActions';
 const url = '/settings';
 const SAVED_SELECTION = { blockingAuthorized: true, distractionSelection: 'saved-token' };
 
-function expectButton(name: string) {
+function expectButton(name: string | RegExp) {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 }
 
@@ -79,8 +79,8 @@ describe('Unblock now', () => {
 describe('Alerts', () => {
   test('the row requests a permission that has not been requested', async () => {
     await renderApp({ url });
-    await pressButton('Alerts, Off');
-    expectButton('Alerts, On');
+    await pressButton(/^Alerts.*, Off$/);
+    expectButton(/^Alerts.*, On$/);
   });
 
   test('allowing alerts schedules the alert of the live session', async () => {
@@ -98,7 +98,7 @@ describe('Alerts', () => {
       url,
       prepare: (context) => Object.assign(context.notifier, notifierState).requestPermission(),
     });
-    await pressButton(`Alerts, ${value}`);
+    await pressButton(new RegExp(`^Alerts.*, ${value}$`));
     expect(notifier.settingsOpenCount).toBe(1);
   });
 
@@ -109,6 +109,6 @@ describe('Alerts', () => {
     });
     notifier.permission = 'deny';
     await returnToForeground();
-    expectButton('Alerts, Off');
+    expectButton(/^Alerts.*, Off$/);
   });
 });
