@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export interface DialogAction<Choice extends string> {
+interface DialogAction<Choice extends string> {
   choice: Choice;
   label: string;
   /** Defaults to `primary`. */

@@ -3,7 +3,7 @@ import { ZERO_DECIMAL_CURRENCIES } from '@/constants/currencies';
 /** Shown in place of a figure that has no value, such as the ROI at zero cost. */
 export const NO_VALUE = '—';
 
-export interface MoneyFormatOptions {
+interface MoneyFormatOptions {
   /** Adds "+" to a positive amount. A negative amount always has its sign. */
   signed?: boolean;
 }

@@ -6,7 +6,7 @@ import { createRandom } from './random';
 import { RecordsBuilder } from './RecordsBuilder';
 import { SAMPLE_RATE_MINOR } from './sampleRecords';
 
-export const DATASETS = {
+const DATASETS = {
   typical: {
     entryCount: 10_000,
     transactionCount: 2000,
