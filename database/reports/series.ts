@@ -6,24 +6,12 @@ import { sumMeasures } from './measureSums';
 import { prepareReport } from './report';
 import type { GroupedSeries, TimeReportQuery } from './reportQuery';
 
-function pickMeasures<Measure extends keyof Totals>(
-  rows: Pick<Totals, Measure>[],
-  measures: Measure[],
-): Pick<Totals, Measure>[] {
-  return rows.map((row) => {
-    const sums = {} as Pick<Totals, Measure>;
-    for (const measure of measures) sums[measure] = row[measure];
-    return sums;
-  });
-}
-
 export async function sumSeries<Measure extends keyof Totals>(
   reader: SqlReader,
   query: TimeReportQuery,
   measures: Measure[],
 ): Promise<Pick<Totals, Measure>[]> {
-  const report = await prepareReport(reader, query);
-  return pickMeasures(await sumMeasures<Totals>(reader, report, measures), measures);
+  return sumMeasures<Totals>(reader, await prepareReport(reader, query), measures);
 }
 
 export async function sumProjectSeries<Measure extends keyof Totals>(
@@ -36,8 +24,5 @@ export async function sumProjectSeries<Measure extends keyof Totals>(
     table: 'projects',
     columns: ['id'],
   });
-  const projectGroups = [...groupItems(rows, (row) => row.id)];
-  return new Map(
-    projectGroups.map(([id, projectRows]) => [id, pickMeasures(projectRows, measures)]),
-  );
+  return groupItems(rows, (row) => row.id);
 }
