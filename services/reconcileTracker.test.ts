@@ -143,6 +143,15 @@ describe('during a session', () => {
     expect(context.blocker.isShielded).toBe(false);
   });
 
+  test('isShieldCleared follows the shield while writes fail', async () => {
+    context.databaseDriver.failWrites();
+
+    await expect(endSession(context, sessionId)).rejects.toThrow('Injected failure');
+    expect(context.isShieldCleared.getValue()).toBe(true);
+    await reconcileTracker(context);
+    expect(context.isShieldCleared.getValue()).toBe(false);
+  });
+
   test('the shield is cleared when the database cannot be read', async () => {
     context.databaseDriver.shouldFail = () => true;
 

@@ -1,6 +1,7 @@
 import { createDatabase } from '@/database/createDatabase';
 import type { Database } from '@/types/database';
 import type { ServiceDependencies } from '@/types/dependencies';
+import { createObservable, type Observable } from '@/utils/observable';
 import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -14,6 +15,8 @@ export interface ServiceContext extends Pick<
   settingsStore: SettingsStore;
   /** Serialises changes to the shield and the alerts. */
   trackerQueue: TaskQueue;
+  /** True when the latest shield change was `clear()`. A failed write leaves `blockingApplied` stale. */
+  isShieldCleared: Observable<boolean>;
 }
 
 export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
@@ -26,5 +29,6 @@ export function createServiceContext(dependencies: ServiceDependencies): Service
     database: createDatabase(databaseDriver),
     settingsStore: createSettingsStore(dependencies),
     trackerQueue: createTaskQueue(),
+    isShieldCleared: createObservable(false),
   };
 }

@@ -4,9 +4,14 @@ import { logError } from '@/utils/logError';
 
 import type { ServiceContext } from './serviceContext';
 
+async function clearBlocker({ blocker, isShieldCleared }: ServiceContext): Promise<void> {
+  await blocker.clear();
+  isShieldCleared.setValue(true);
+}
+
 /** Resolves to true when the shield is on and its end is scheduled. */
 async function applyShieldIfRequired(
-  { blocker, settingsStore }: ServiceContext,
+  { blocker, settingsStore, isShieldCleared }: ServiceContext,
   session: DeepWorkSession,
 ): Promise<boolean> {
   const { blockingAuthorized, distractionSelection } = settingsStore.getSettings();
@@ -15,6 +20,7 @@ async function applyShieldIfRequired(
   try {
     await blocker.scheduleEnd(getPlannedEndMs(session));
     await blocker.apply(distractionSelection);
+    isShieldCleared.setValue(false);
     return true;
   } catch (error) {
     logError(error);
@@ -29,7 +35,7 @@ export async function reconcileShield(
 ): Promise<void> {
   const isApplied = session !== null && (await applyShieldIfRequired(context, session));
   // The shield's state cannot be read, so clear() always runs. That also retries a failed call.
-  if (!isApplied) await context.blocker.clear().catch(logError);
+  if (!isApplied) await clearBlocker(context).catch(logError);
   if (session && session.blockingApplied !== isApplied) {
     await context.database
       .write((writer) => updateBlockingApplied(writer, session.id, isApplied))
@@ -39,5 +45,5 @@ export async function reconcileShield(
 
 /** Clears the shield whatever the database holds, after any reconciliation in progress. */
 export function clearShield(context: ServiceContext): Promise<void> {
-  return context.trackerQueue.enqueue(() => context.blocker.clear());
+  return context.trackerQueue.enqueue(() => clearBlocker(context));
 }
