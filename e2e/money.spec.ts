@@ -18,7 +18,9 @@ async function fillSharedExpense(app: AppDriver) {
   await app.pressButton('Add expense');
   await expect(app.getControl('textbox', 'Amount')).toBeFocused();
   await app.page.keyboard.type('100');
-  await app.fillField('Note', 'Server');
+  await app.page.keyboard.press('Enter');
+  await expect(app.getControl('textbox', 'Note')).toBeFocused();
+  await app.page.keyboard.type('Server');
   await app.pressControl('checkbox', 'Trailmark');
   await app.pressControl('checkbox', 'Pingbird');
 }

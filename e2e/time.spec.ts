@@ -7,7 +7,7 @@ test.beforeEach(({ app }) => app.open('/time?scenario=sample'));
 
 test('a manual entry is listed with its cost after a reload', async ({ app }) => {
   const row = app.getControl('button', /^Press kit, .*1:00 PM, 1h 30m, \$75\.00$/);
-  await app.pressButton('Log time');
+  await app.pressButton('New entry');
   await app.pickDate('Start', '2027-01-21T13:00');
   await app.fillField('Duration', '1h30');
   await app.fillField('Note', 'Press kit');

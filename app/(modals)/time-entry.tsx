@@ -8,7 +8,7 @@ export default function TimeEntryRoute(): ReactNode {
   const { id, projectId } = useLocalSearchParams<{ id?: string; projectId?: string }>();
   return (
     <ModalHost>
-      <TimeEntryEditor key={id} id={id} projectId={projectId} />
+      <TimeEntryEditor key={id} target={{ id, projectId }} />
     </ModalHost>
   );
 }

@@ -1,14 +1,8 @@
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
-import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { TRANSITION_MS } from '@/constants/theme';
-
-const ANIMATIONS = {
-  entering: FadeIn.duration(TRANSITION_MS),
-  exiting: FadeOut.duration(TRANSITION_MS / 2),
-  layout: LinearTransition.duration(TRANSITION_MS),
-};
+import { ROW_ANIMATIONS } from './rowAnimations';
 
 /** Cells animate only while this is true, because scrolling also moves a recycled cell. */
 export const AreCellsAnimatedContext = createContext(false);
@@ -18,5 +12,5 @@ export function AnimatedCell({ style, ...cellProps }: ViewProps): ReactNode {
   const isAnimated = use(AreCellsAnimatedContext);
   // FlashList sets an opacity for sticky headers, which would conflict with the fades.
   const { opacity, ...positionStyle } = StyleSheet.flatten(style) ?? {};
-  return <Animated.View {...cellProps} style={positionStyle} {...(isAnimated && ANIMATIONS)} />;
+  return <Animated.View {...cellProps} style={positionStyle} {...(isAnimated && ROW_ANIMATIONS)} />;
 }

@@ -71,6 +71,7 @@ export function SwipeableRow({
       <View style={[styles.row, isSelected && styles.selected]}>
         <Touchable
           aria-label={accessibilityLabel}
+          accessibilityState={{ selected: isSelected }}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onDelete()}
           onPress={handlePress}

@@ -2,63 +2,47 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
+import type { Project } from '@/domain/project';
 import type { TransactionType } from '@/domain/transaction';
 
-interface AddPromptProps {
+interface NoTransactionsProps {
+  projects: Project[];
   onAdd: (type: TransactionType) => void;
 }
 
-export function NoTransactions({ onAdd }: AddPromptProps): ReactNode {
+export function NoTransactions({ projects, onAdd }: NoTransactionsProps): ReactNode {
+  const hasActiveProject = projects.some(({ status }) => status === 'active');
+  const expenseAction = { label: 'Add expense', onPress: () => onAdd('expense') };
+
   return (
     <EmptyState
       icon="wallet-outline"
       title="No transactions yet"
-      message="Log what your projects earn and cost to see which ones pay."
-      action={{ label: 'Add expense', onPress: () => onAdd('expense') }}
+      message={
+        hasActiveProject
+          ? 'Log what your projects earn and cost to see which ones pay.'
+          : 'Create a project, then log what it earns and costs.'
+      }
+      action={hasActiveProject ? expenseAction : NEW_PROJECT_ACTION}
     >
-      <Button label="Add income" variant="secondary" onPress={() => onAdd('income')} />
+      {hasActiveProject && (
+        <Button label="Add income" variant="secondary" onPress={() => onAdd('income')} />
+      )}
     </EmptyState>
   );
 }
 
-export function NoTransactionSelected({ onAdd }: AddPromptProps): ReactNode {
+export function NoTransactionSelected({ onAdd }: Pick<NoTransactionsProps, 'onAdd'>): ReactNode {
   return (
     <EmptyState
-      icon="receipt-outline"
+      icon="wallet-outline"
       tone="neutral"
       title="Nothing selected"
-      message="Choose a transaction to edit it here, or add a new one."
-      action={{ label: 'Add expense', onPress: () => onAdd('expense') }}
+      message="Choose a transaction to edit it here."
+      action={{ label: 'Add expense', variant: 'secondary', onPress: () => onAdd('expense') }}
     >
       <Button label="Add income" variant="secondary" onPress={() => onAdd('income')} />
     </EmptyState>
-  );
-}
-
-interface NoMatchingTransactionsProps {
-  searchText: string;
-  /** Omitted when no filter is active. */
-  onClearFilters?: () => void;
-}
-
-export function NoMatchingTransactions({
-  searchText,
-  onClearFilters,
-}: NoMatchingTransactionsProps): ReactNode {
-  const isSearching = searchText !== '';
-  return (
-    <EmptyState
-      icon={isSearching ? 'search-outline' : 'funnel-outline'}
-      tone="neutral"
-      title={isSearching ? 'No results' : 'No matching transactions'}
-      message={
-        isSearching
-          ? `No note, project or category matches “${searchText}”.`
-          : 'Nothing you have logged matches these filters.'
-      }
-      action={
-        onClearFilters && { label: 'Clear filters', variant: 'secondary', onPress: onClearFilters }
-      }
-    />
   );
 }

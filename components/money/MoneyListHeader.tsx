@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/common/Chip';
-import { ALL_PROJECTS_LABEL, ProjectFilterSheet } from '@/components/common/overlay/ProjectSheet';
+import { ChipRow } from '@/components/common/ChipRow';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { TextButton } from '@/components/common/TextButton';
+import { ProjectFilter } from '@/components/list/ProjectFilter';
 import { useToday } from '@/contexts/LocaleContext';
 import type { MoneySummary } from '@/database/moneySummary';
 import type { TransactionFilter } from '@/database/transactionList';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import type { TransactionType } from '@/domain/transaction';
 import { formatDate } from '@/utils/dateFormat';
 
 import { CashCard } from './CashCard';
@@ -23,24 +21,19 @@ const TYPE_OPTIONS = [
 interface MoneyListHeaderProps {
   summary: MoneySummary;
   filter: TransactionFilter;
-  onChangeFilter: (filter: TransactionFilter) => void;
+  onChangeType: (type: TransactionType | null) => void;
+  onChangeProject: (projectId: string | null) => void;
 }
 
-/** The filters and the month's totals. A search hides the totals to make room for its results. */
+/** The filters and the month's totals. A search hides the totals, so that its results are visible. */
 export function MoneyListHeader({
   summary: { projects, rules, monthTotals },
   filter,
-  onChangeFilter,
+  onChangeType,
+  onChangeProject,
 }: MoneyListHeaderProps): ReactNode {
   const today = useToday();
-  const projectSheet = useDisclosure();
-  const project = projects.find(({ id }) => id === filter.projectId);
-  const projectLabel = project?.name ?? ALL_PROJECTS_LABEL;
-  const projectButtonProps = {
-    label: projectLabel,
-    accessibilityLabel: `Filter by project, ${projectLabel}`,
-    onPress: projectSheet.open,
-  };
+  const projectFilterProps = { projects, value: filter.projectId, onChange: onChangeProject };
 
   return (
     <>
@@ -48,31 +41,20 @@ export function MoneyListHeader({
         label="Filter by type"
         options={TYPE_OPTIONS}
         value={filter.type ?? 'all'}
-        onChange={(type) => onChangeFilter({ ...filter, type: type === 'all' ? null : type })}
+        onChange={(type) => onChangeType(type === 'all' ? null : type)}
       />
       {filter.searchText.trim() === '' ? (
         <>
           <CashCard title={`Cash profit · ${formatDate(today, 'MMMM')}`} totals={monthTotals}>
-            <TextButton {...projectButtonProps} isDropdown isInline />
+            <ProjectFilter {...projectFilterProps} variant="text" />
           </CashCard>
-          <RecurringLink rules={rules} showsTotal={project === undefined} />
+          <RecurringLink rules={rules} showsTotal={filter.projectId === null} />
         </>
       ) : (
-        <View style={styles.chips}>
-          <Chip {...projectButtonProps} kind="dropdown" isSelected={project !== undefined} />
-        </View>
+        <ChipRow>
+          <ProjectFilter {...projectFilterProps} />
+        </ChipRow>
       )}
-      <ProjectFilterSheet
-        isOpen={projectSheet.isOpen}
-        onClose={projectSheet.close}
-        projects={projects}
-        value={filter.projectId}
-        onChange={(projectId) => onChangeFilter({ ...filter, projectId })}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row' },
-});

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { SPACING } from '@/constants/theme';
+import { useRowLineCount } from '@/components/list/useRowLineCount';
+import { SPACING, TEXT_STYLES } from '@/constants/theme';
 
 import { CategoryTile } from './CategoryTile';
 import { formatRecordDetail, formatRecordTitle, type MoneyRecord } from './moneyLabels';
@@ -28,12 +29,13 @@ export function MoneyRowContent({
   caption,
   captionIcon,
 }: MoneyRowContentProps): ReactNode {
+  const lineCount = useRowLineCount();
   return (
     <>
       <CategoryTile type={record.type} category={record.category} />
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText weight="semibold" numberOfLines={1}>
+          <AppText weight="semibold" numberOfLines={lineCount}>
             {formatRecordTitle(record)}
           </AppText>
           <View style={styles.line}>
@@ -42,7 +44,12 @@ export function MoneyRowContent({
                 <ColorDot key={id} color={color} />
               ))}
             </View>
-            <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={lineCount}
+              style={styles.detail}
+            >
               {formatRecordDetail(record)}
             </AppText>
           </View>
@@ -80,7 +87,14 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, width: MIN_TITLE_WIDTH },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  dots: { flexDirection: 'row', gap: 2 },
+  // The dots stay beside the first line of a wrapped text.
+  dots: {
+    height: TEXT_STYLES.caption.lineHeight,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
   detail: { flexShrink: 1 },
   amounts: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -1,95 +1,65 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { QueryView } from '@/components/common/QueryView';
-import { Screen } from '@/components/common/Screen';
-import { SearchableHeader } from '@/components/common/SearchableHeader';
+import { ScrollScreen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SplitView } from '@/components/form/SplitView';
 import { useToday } from '@/contexts/LocaleContext';
 import { loadMoneySummary } from '@/database/moneySummary';
-import { EMPTY_TRANSACTION_FILTER } from '@/database/transactionList';
 import type { TransactionType } from '@/domain/transaction';
 import { useEditorPane } from '@/hooks/useEditorPane';
-import { useContentPadding } from '@/hooks/useLayout';
 import { useQuery } from '@/hooks/useQuery';
 
-import { FilteredTransactionList } from './FilteredTransactionList';
 import { TransactionEditor } from './form/TransactionEditor';
-import { NoMatchingTransactions, NoTransactions, NoTransactionSelected } from './MoneyEmptyStates';
-import { MoneyListHeader } from './MoneyListHeader';
+import { NoTransactions, NoTransactionSelected } from './MoneyEmptyStates';
+import { MoneyList } from './MoneyList';
 import { openTransactionModal } from './transactionTarget';
 
 export function MoneyScreen(): ReactNode {
   const today = useToday();
-  const contentPadding = useContentPadding();
   const pane = useEditorPane(openTransactionModal);
-  const [filter, setFilter] = useState(EMPTY_TRANSACTION_FILTER);
-  const { projectId, searchText } = filter;
+  const [projectId, setProjectId] = useState<string | null>(null);
   const query = useQuery(loadMoneySummary, today, projectId);
-  const summary = query.hasError ? undefined : query.data;
-  const hasFilters = filter.type !== null || projectId !== null;
+  const isEmpty = query.data?.hasRecords === false;
+  const openNewTransaction = (type: TransactionType): void => pane.openEditor({ type });
 
-  const isFilteredProjectDeleted =
-    projectId !== null && summary?.projects.every(({ id }) => id !== projectId);
-  if (isFilteredProjectDeleted) setFilter({ ...filter, projectId: null });
-
-  function addTransaction(type: TransactionType): void {
-    pane.openEditor(projectId === null ? { type } : { type, projectId });
-  }
-
-  function clearFilters(): void {
-    setFilter({ ...EMPTY_TRANSACTION_FILTER, searchText });
-  }
-
-  const header = (
-    <SearchableHeader
-      title="Money"
-      searchLabel="Search transactions"
-      searchText={searchText}
-      onChangeSearchText={(text) => setFilter({ ...filter, searchText: text })}
-    >
-      <IconButton
-        icon="add"
-        label="New transaction"
-        onPress={() => addTransaction(filter.type ?? 'expense')}
-      />
-    </SearchableHeader>
-  );
+  // A filter whose project has been deleted no longer applies.
+  if (projectId && query.data?.projects.every(({ id }) => id !== projectId)) setProjectId(null);
 
   return (
     <SplitView
       pane={pane}
       renderEditor={(target) => <TransactionEditor target={target} />}
-      placeholder={summary?.hasRecords ? <NoTransactionSelected onAdd={addTransaction} /> : null}
+      placeholder={
+        isEmpty || query.hasError ? null : <NoTransactionSelected onAdd={openNewTransaction} />
+      }
     >
-      <Screen header={header}>
-        {summary?.hasRecords ? (
-          <FilteredTransactionList
-            filter={filter}
-            pane={pane}
-            header={
-              <MoneyListHeader summary={summary} filter={filter} onChangeFilter={setFilter} />
-            }
-            emptyState={
-              <NoMatchingTransactions
-                searchText={searchText.trim()}
-                onClearFilters={hasFilters ? clearFilters : undefined}
+      {query.data && !isEmpty && !query.hasError ? (
+        <MoneyList
+          summary={query.data}
+          projectId={projectId}
+          selectedTransactionId={pane.target?.id}
+          onChangeProject={setProjectId}
+          onOpenTransaction={pane.openEditor}
+        />
+      ) : (
+        <ScrollScreen
+          header={
+            <ScreenHeader title="Money">
+              <IconButton
+                icon="add"
+                label="New transaction"
+                onPress={() => openNewTransaction('expense')}
               />
-            }
-          />
-        ) : (
-          <ScrollView contentContainerStyle={[styles.fill, contentPadding]}>
-            <QueryView query={query} skeletonHeights={[160, 70, 70, 70]}>
-              {() => <NoTransactions onAdd={addTransaction} />}
-            </QueryView>
-          </ScrollView>
-        )}
-      </Screen>
+            </ScreenHeader>
+          }
+        >
+          <QueryView query={query} skeletonHeights={[160, 70, 70, 70]}>
+            {({ projects }) => <NoTransactions projects={projects} onAdd={openNewTransaction} />}
+          </QueryView>
+        </ScrollScreen>
+      )}
     </SplitView>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-});

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import type { DateRange } from '@/domain/dateRange';
 
 import { FilteredTransactionList } from './FilteredTransactionList';
+import { openTransactionModal } from './transactionTarget';
 
 interface TransactionListProps {
   projectId: string;
@@ -26,6 +27,7 @@ export function TransactionList({ projectId, range, header }: TransactionListPro
           message="What this project earns and its share of each expense appear here."
         />
       }
+      onOpenTransaction={openTransactionModal}
     />
   );
 }

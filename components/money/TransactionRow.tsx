@@ -13,17 +13,11 @@ interface TransactionRowProps {
   item: TransactionListItem;
   isSelected: boolean;
   onPress: () => void;
-  onDeleted?: () => void;
 }
 
-export function TransactionRow({
-  item,
-  isSelected,
-  onPress,
-  onDeleted,
-}: TransactionRowProps): ReactNode {
+export function TransactionRow({ item, isSelected, onPress }: TransactionRowProps): ReactNode {
   const { formatMoney } = useFormatter();
-  const deleteAction = useDeleteTransaction(item.type, onDeleted);
+  const deleteAction = useDeleteTransaction(item.type);
   const signedAmountMinor = getSignedAmount(item.type, item.projectAmountMinor ?? item.amountMinor);
   const amountText = formatMoney(signedAmountMinor, { signed: true });
   const totalText = item.projectAmountMinor === null ? null : `of ${formatMoney(item.amountMinor)}`;

@@ -1,3 +1,4 @@
+import { getNoteTitle } from '@/components/list/noteTitle';
 import type { Project } from '@/domain/project';
 import type { Frequency } from '@/domain/recurringRule';
 import type { Transaction, TransactionType } from '@/domain/transaction';
@@ -14,12 +15,8 @@ export const TYPE_LABELS: Record<TransactionType, string> = {
 
 export const FREQUENCY_LABELS: Record<Frequency, string> = { monthly: 'Monthly', yearly: 'Yearly' };
 
-/** Keeps a screen reader from reading a whole long note before the amount. */
-const MAX_TITLE_LENGTH = 120;
-
 export function formatRecordTitle({ note, category, type }: MoneyRecord): string {
-  const noteStart = Array.from(note.replace(/\s+/g, ' ')).slice(0, MAX_TITLE_LENGTH).join('');
-  return noteStart || category || TYPE_LABELS[type];
+  return getNoteTitle(note) || category || TYPE_LABELS[type];
 }
 
 /** "Inkwell · Sales" or "3 projects · Hosting". Omits a category that serves as the title. */

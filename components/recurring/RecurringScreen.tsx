@@ -6,6 +6,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SplitView } from '@/components/form/SplitView';
+import { TransactionEditor } from '@/components/money/form/TransactionEditor';
 import { openTransactionModal } from '@/components/money/transactionTarget';
 import { loadRuleList } from '@/database/recurringRuleList';
 import { useEditorPane } from '@/hooks/useEditorPane';
@@ -15,45 +16,58 @@ import { RuleEditor } from './RuleEditor';
 import { RuleList } from './RuleList';
 import { openRuleModal } from './ruleRoute';
 
-function openNewRuleForm(): void {
-  openTransactionModal({ frequency: 'monthly' });
+/** A rule is created in the transaction form. */
+const NEW_RULE_TARGET = { frequency: 'monthly' } as const;
+
+function openEditorModal({ id }: { id?: string }): void {
+  if (id) openRuleModal(id);
+  else openTransactionModal(NEW_RULE_TARGET);
 }
 
 export function RecurringScreen(): ReactNode {
   const query = useQuery(loadRuleList);
-  const pane = useEditorPane(openRuleModal);
+  const pane = useEditorPane(openEditorModal);
+  const openNewRule = (): void => pane.openEditor({});
+  const addAction = { label: 'Add recurring transaction', onPress: openNewRule };
   const placeholder = (
     <EmptyState
       icon="repeat"
       tone="neutral"
       title="Nothing selected"
       message="Choose a recurring transaction to change or stop it here."
+      action={{ ...addAction, variant: 'secondary' }}
     />
   );
 
   return (
     <SplitView
       pane={pane}
-      renderEditor={(ruleId) => <RuleEditor ruleId={ruleId} />}
+      renderEditor={({ id }) =>
+        id ? <RuleEditor ruleId={id} /> : <TransactionEditor target={NEW_RULE_TARGET} />
+      }
       placeholder={query.data?.length ? placeholder : null}
     >
       <ScrollScreen
         header={
           <ScreenHeader title="Recurring" hasBackButton>
-            <IconButton icon="add" label="New recurring transaction" onPress={openNewRuleForm} />
+            <IconButton icon="add" label="New recurring transaction" onPress={openNewRule} />
           </ScreenHeader>
         }
       >
         <QueryView query={query} skeletonHeights={[160, 70, 70]}>
           {(rules) =>
             rules.length > 0 ? (
-              <RuleList rules={rules} selectedId={pane.target} onSelect={pane.openEditor} />
+              <RuleList
+                rules={rules}
+                selectedId={pane.target?.id}
+                onSelect={(id) => pane.openEditor({ id })}
+              />
             ) : (
               <EmptyState
                 icon="repeat"
                 title="Nothing repeats yet"
                 message="Enter a subscription or a payout once, and it is added every month or year."
-                action={{ label: 'Add recurring transaction', onPress: openNewRuleForm }}
+                action={addAction}
               />
             )
           }

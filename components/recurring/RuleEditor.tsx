@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FormLoader } from '@/components/form/FormLoader';
+import { useClosePaneOnDeletion } from '@/components/form/useClosePaneOnDeletion';
 import { loadRuleFormData } from '@/database/transactionForm';
 import { useQuery } from '@/hooks/useQuery';
 
@@ -9,6 +10,8 @@ import { RuleForm } from './RuleForm';
 /** Loads the form of a recurring rule, for a `ModalHost` or a `SplitView`. */
 export function RuleEditor({ ruleId }: { ruleId: string }): ReactNode {
   const query = useQuery(loadRuleFormData, ruleId);
+  useClosePaneOnDeletion(query.data === null);
+
   return (
     <FormLoader title="Recurring" query={query}>
       {(data) => <RuleForm data={data} />}

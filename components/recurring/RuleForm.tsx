@@ -83,7 +83,7 @@ export function RuleForm({ data }: { data: RuleFormData }): ReactNode {
         <TransactionFields
           choices={data}
           dateLabel="Next date"
-          repeatRow={<RepeatRow startDate={date} isRequired />}
+          repeatRow={<RepeatRow date={date} storedSchedule={rule} />}
           scheduleNotice={scheduleNotice}
         />
       </FormLayout>

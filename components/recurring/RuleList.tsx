@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { ROW_ANIMATIONS } from '@/components/list/rowAnimations';
 import { CashCard } from '@/components/money/CashCard';
 import { FREQUENCY_LABELS } from '@/components/money/moneyLabels';
 import { SPACING } from '@/constants/theme';
@@ -16,7 +18,7 @@ import { RuleRow } from './RuleRow';
 
 interface RuleListProps {
   rules: RuleListItem[];
-  selectedId: string | null;
+  selectedId: string | undefined;
   onSelect: (ruleId: string) => void;
 }
 
@@ -25,29 +27,30 @@ export function RuleList({ rules, selectedId, onSelect }: RuleListProps): ReactN
   const rulesByFrequency = groupItems(rules, (rule) => rule.frequency);
   const frequencies = frequencySchema.options.filter((option) => rulesByFrequency.has(option));
   return (
-    <>
+    <LayoutAnimationConfig skipEntering>
       <CashCard title="Monthly total" totals={calculateMonthlyTotals(rules)} />
       {frequencies.map((frequency) => (
-        <View key={frequency} style={styles.section}>
+        <Animated.View key={frequency} layout={ROW_ANIMATIONS.layout} style={styles.section}>
           <SectionHeader title={FREQUENCY_LABELS[frequency]} />
           <RowGroup>
             {rulesByFrequency.get(frequency)?.map((rule) => (
-              <RuleRow
-                key={rule.id}
-                rule={rule}
-                isSelected={rule.id === selectedId}
-                onPress={() => onSelect(rule.id)}
-              />
+              <Animated.View key={rule.id} {...ROW_ANIMATIONS}>
+                <RuleRow
+                  rule={rule}
+                  isSelected={rule.id === selectedId}
+                  onPress={() => onSelect(rule.id)}
+                />
+              </Animated.View>
             ))}
           </RowGroup>
-        </View>
+        </Animated.View>
       ))}
       {rulesByFrequency.has('yearly') && (
         <AppText variant="caption" weight="regular" color="textMuted" style={styles.footnote}>
           The monthly total includes a twelfth of each yearly amount.
         </AppText>
       )}
-    </>
+    </LayoutAnimationConfig>
   );
 }
 

@@ -23,6 +23,7 @@ export function RuleRow({ rule, isSelected, onPress }: RuleRowProps): ReactNode 
   return (
     <Touchable
       aria-label={formatRecordLabel(rule, amountText, nextText)}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >

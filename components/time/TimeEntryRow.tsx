@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { FittedText } from '@/components/common/FittedText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { SwipeableRow } from '@/components/list/SwipeableRow';
+import { useRowLineCount } from '@/components/list/useRowLineCount';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,9 +14,6 @@ import type { TimeLogItem } from '@/database/timeLog';
 import { getProjectColors } from '@/utils/projectColors';
 
 import { formatEntryTexts, OVERLAP_TEXT } from './entryTexts';
-
-/** Below this window width, divided by the font scale, a row's texts wrap. */
-const MIN_SINGLE_LINE_WIDTH = 340;
 
 interface TimeEntryRowProps {
   entry: TimeLogItem;
@@ -35,8 +33,7 @@ export function TimeEntryRow({
 }: TimeEntryRowProps): ReactNode {
   const texts = formatEntryTexts(entry, showsProjectName, useFormatter());
   const { solid } = getProjectColors(entry.projectColor, useTheme());
-  const { width, fontScale } = useWindowDimensions();
-  const lineCount = width / fontScale < MIN_SINGLE_LINE_WIDTH ? 2 : 1;
+  const lineCount = useRowLineCount();
 
   const accessory =
     entry.projectStatus === 'archived' ? (

@@ -1,13 +1,16 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SearchableHeader } from '@/components/common/SearchableHeader';
+import { NoMatches } from '@/components/list/NoMatches';
+import { ProjectFilter } from '@/components/list/ProjectFilter';
+import { SPACING } from '@/constants/theme';
 import type { EntryChoices } from '@/domain/timeEntryForm';
 
+import { ActivityFilter } from './ActivityFilter';
 import type { EntryTarget } from './entryRoute';
-import { NoMatchingEntries } from './TimeEmptyStates';
-import { TimeFilterChips } from './TimeFilterChips';
 import { TimeLogList } from './TimeLogList';
 import { WeekCard } from './WeekCard';
 
@@ -18,15 +21,18 @@ interface TimeLogProps {
 }
 
 /** The log of all projects, with its search, filters and week chart. */
-export function TimeLog({ choices, selectedEntryId, onOpenEntry }: TimeLogProps): ReactNode {
+export function TimeLog({
+  choices: { projects, activities },
+  selectedEntryId,
+  onOpenEntry,
+}: TimeLogProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [selectedProjectId, setSelectedProjectId] = useState<string | null>(null);
   const [selectedActivityId, setSelectedActivityId] = useState<string | null>(null);
   // A filter whose project or activity has been deleted no longer applies.
-  const project = choices.projects.find(({ id }) => id === selectedProjectId);
-  const activity = choices.activities.find(({ id }) => id === selectedActivityId);
-  const filterIds = { projectId: project?.id ?? null, activityId: activity?.id ?? null };
-  const isSearching = searchText.trim() !== '';
+  const project = projects.find(({ id }) => id === selectedProjectId);
+  const projectId = project?.id ?? null;
+  const activityId = activities.find(({ id }) => id === selectedActivityId)?.id ?? null;
 
   function openNewEntry(): void {
     onOpenEntry(project?.status === 'active' ? { projectId: project.id } : {});
@@ -37,6 +43,20 @@ export function TimeLog({ choices, selectedEntryId, onOpenEntry }: TimeLogProps)
     setSelectedActivityId(null);
   }
 
+  const listHeader = (
+    <>
+      <View style={styles.filters}>
+        <ProjectFilter projects={projects} value={projectId} onChange={setSelectedProjectId} />
+        <ActivityFilter
+          activities={activities}
+          value={activityId}
+          onChange={setSelectedActivityId}
+        />
+      </View>
+      {searchText.trim() === '' && <WeekCard projectId={projectId} activityId={activityId} />}
+    </>
+  );
+
   return (
     <Screen
       header={
@@ -46,28 +66,18 @@ export function TimeLog({ choices, selectedEntryId, onOpenEntry }: TimeLogProps)
           searchText={searchText}
           onChangeSearchText={setSearchText}
         >
-          <IconButton icon="add" label="Log time" onPress={openNewEntry} />
+          <IconButton icon="add" label="New entry" onPress={openNewEntry} />
         </SearchableHeader>
       }
     >
       <TimeLogList
-        filter={{ ...filterIds, range: null, searchText }}
-        header={
-          <>
-            <TimeFilterChips
-              choices={choices}
-              project={project}
-              activity={activity}
-              onChangeProject={setSelectedProjectId}
-              onChangeActivity={setSelectedActivityId}
-            />
-            {!isSearching && <WeekCard {...filterIds} />}
-          </>
-        }
+        filter={{ projectId, activityId, range: null, searchText }}
+        header={listHeader}
         emptyState={
-          <NoMatchingEntries
-            searchText={searchText.trim()}
-            onClearFilters={project || activity ? clearFilters : undefined}
+          <NoMatches
+            searchText={searchText}
+            searchFieldsText="note, project or activity"
+            onClearFilters={projectId || activityId ? clearFilters : undefined}
           />
         }
         showsProjectNames
@@ -77,3 +87,13 @@ export function TimeLog({ choices, selectedEntryId, onOpenEntry }: TimeLogProps)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The padding keeps each chip's hit slop inside its parent.
+  filters: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+});

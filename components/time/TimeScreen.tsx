@@ -23,7 +23,7 @@ export function TimeScreen(): ReactNode {
   return (
     <SplitView
       pane={pane}
-      renderEditor={(target) => <TimeEntryEditor {...target} />}
+      renderEditor={(target) => <TimeEntryEditor target={target} />}
       placeholder={isEmpty || query.hasError ? null : <NoEntrySelected onLogTime={openNewEntry} />}
     >
       {query.data && !isEmpty && !query.hasError ? (
@@ -36,17 +36,12 @@ export function TimeScreen(): ReactNode {
         <ScrollScreen
           header={
             <ScreenHeader title="Time">
-              <IconButton icon="add" label="Log time" onPress={openNewEntry} />
+              <IconButton icon="add" label="New entry" onPress={openNewEntry} />
             </ScreenHeader>
           }
         >
           <QueryView query={query} skeletonHeights={[190, 70, 70, 70]}>
-            {({ projects }) => (
-              <NoEntries
-                hasActiveProject={projects.some(({ status }) => status === 'active')}
-                onLogTime={openNewEntry}
-              />
-            )}
+            {({ projects }) => <NoEntries projects={projects} onLogTime={openNewEntry} />}
           </QueryView>
         </ScrollScreen>
       )}

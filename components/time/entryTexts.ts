@@ -1,3 +1,4 @@
+import { getNoteTitle } from '@/components/list/noteTitle';
 import type { Formatter } from '@/contexts/LocaleContext';
 import type { TimeLogItem } from '@/database/timeLog';
 import { getDayStart } from '@/domain/calendarDate';
@@ -5,8 +6,6 @@ import { prorateEntryAfter } from '@/domain/proration';
 import { getEntryDurationMs } from '@/domain/timeEntry';
 import { formatDuration } from '@/utils/durationFormat';
 
-/** The start of a note's first line. A screen reader would otherwise read the whole note. */
-const TITLE_PATTERN = /^.{1,120}/u;
 const NO_BREAK_SPACE = '\u00A0';
 
 export const OVERLAP_TEXT = 'Overlaps';
@@ -28,7 +27,7 @@ export function formatEntryTexts(
   { formatMoney, formatTime }: Formatter,
 ): EntryTexts {
   const { activityName, hasOverlap } = entry;
-  const title = TITLE_PATTERN.exec(entry.note)?.[0] ?? activityName;
+  const title = getNoteTitle(entry.note) || activityName;
   const activity = title !== activityName && activityName;
   // The overlap warning replaces the activity, so that the start time stays visible.
   const names = [showsProjectName && entry.projectName, !hasOverlap && activity].filter(Boolean);

@@ -1,14 +1,27 @@
 import { test } from '../support/sceneFixtures';
 
-test('Money without data', async ({ app, capture }) => {
+test('Money from no data to the first expense', async ({ app, capture }) => {
   await app.open('/money/recurring');
   await app.getText('Nothing repeats yet').waitFor();
   await capture('recurring-empty');
   await app.pressButton('Back');
   await app.openTab('Money');
+  await capture('money-no-project');
+  await app.pressButton('New transaction');
+  await capture('transaction-no-project');
+  await app.pressButton('Close');
+  await app.pressButton('New project');
+  await app.fillField('Name', 'Inkwell');
+  await app.pressButton('Save project');
+  await app.getControl('button', 'Add expense').waitFor();
   await capture('money-empty');
   await app.pressButton('Add expense');
-  await capture('transaction-no-project');
+  await app.fillField('Amount', '12');
+  await capture('transaction-first');
+  await app.pressButton('Save expense');
+  await app.getControl('button', 'Save expense').waitFor({ state: 'hidden' });
+  await app.selectOption('Income');
+  await capture('money-filtered-no-results');
 });
 
 test('the Money list with sample data', async ({ app, capture }) => {

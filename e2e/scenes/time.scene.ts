@@ -17,6 +17,7 @@ test('time log with sample data', async ({ app, capture }) => {
   await app.pressButton(/^Filter by activity/);
   await capture('time-activity-filter');
   await app.selectOption('Coding');
+  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   await app.pressButton('Previous week');
   await capture('time-filtered');
 
@@ -33,7 +34,7 @@ test('entry form with sample data', async ({ app, capture }) => {
   await capture('time-entry-deep-work');
   await app.pressButton('Close');
 
-  await app.pressButton('Log time');
+  await app.pressButton('New entry');
   await capture('time-entry-new');
   await app.pressButton(/^Project, /);
   await capture('time-entry-project');
@@ -71,14 +72,20 @@ test('time with extreme data', async ({ app, capture }) => {
 test('time with no data', async ({ app, capture }) => {
   await app.open('/time');
   await app.getText('No time logged yet').waitFor();
-  await capture('time-empty');
-  await app.pressButton('Log time');
+  await capture('time-no-project');
+  await app.pressButton('New entry');
   await capture('time-entry-no-project');
+  await app.pressButton('Close');
+  await app.pressButton('New project');
+  await app.fillField('Name', 'Inkwell');
+  await app.pressButton('Save project');
+  await app.getControl('button', 'Log time').waitFor();
+  await capture('time-empty');
 });
 
 test('time with unreadable storage', async ({ app, capture }) => {
   await app.open('/time?storage=unreadable');
   await capture('time-load-error');
-  await app.pressButton('Log time');
+  await app.pressButton('New entry');
   await capture('time-entry-load-error');
 });

@@ -34,7 +34,7 @@ test('acceptance 8: a split of 60 % and 30 % cannot be saved', async () => {
   await fillField('B share in percent', '30');
   await pressButton('Save expense');
 
-  // The message stands in the split and above the button.
+  // The message is rendered in the split and above the button.
   expect(screen.getAllByText('Shares must total 100 %')).toHaveLength(2);
   expect(await readTransactions(context)).toEqual([]);
 });

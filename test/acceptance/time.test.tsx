@@ -12,7 +12,7 @@ test('acceptance 2: a manual entry of 1 h 30 min at the default rate of 50 costs
     records: { projects: [buildProject({ name: 'A', hourlyRateMinor: null })] },
   });
 
-  await pressButton('Log time');
+  await pressButton('New entry');
   await pressButton('Activity, Choose');
   await selectOption('Coding');
   await pickDate('Start', '2027-01-21T09:00');
@@ -54,7 +54,7 @@ describe('after a project’s rate changes from 50 to 80', () => {
   });
 
   test('acceptance 10: a new entry’s cost is based on 80', async () => {
-    await pressButton('Log time');
+    await pressButton('New entry');
 
     expect(screen.getByText('$80.00 at $80 an hour')).toBeOnTheScreen();
   });

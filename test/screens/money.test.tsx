@@ -1,11 +1,19 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildProject, buildRecurringRule, buildTransaction } from '../builders';
 import { setClock } from '../clock';
+import { applyFilter, deleteRow, searchList } from '../listActions';
 import { readAllocatedAmounts, readTransactions } from '../moneyRecords';
 import { relaunchApp, renderApp, returnToForeground } from '../renderApp';
-import { fillField, flushUpdates, openTab, pressButton, selectOption } from '../userActions';
+import {
+  fillField,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../userActions';
 
 const projects = ['Inkwell', 'Trailmark', 'Pingbird'].map((name) => buildProject({ name }));
 const rule = buildRecurringRule(projects, {
@@ -30,22 +38,16 @@ function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
 }
 
-async function filterByProject(name: string) {
-  await pressButton(/^Filter by project/);
-  await selectOption(name);
-}
+test('without a project the screen offers to create one', async () => {
+  await renderApp({ url: '/money' });
+  await pressButton('New project');
+  expect(screen.getByRole('heading', { name: 'New project' })).toBeOnTheScreen();
+});
 
-async function searchTransactions(text: string) {
-  await pressButton('Search');
-  await fillField('Search transactions', text);
-}
-
-async function deleteRow(name: RegExp) {
-  await fireEvent(queryButton(name), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
-  await flushUpdates();
-}
+test('without transactions the screen has no search', async () => {
+  await renderApp({ url: '/money', records: { projects } });
+  expect(queryButton('Search')).toBeNull();
+});
 
 test('without transactions the screen offers to add one', async () => {
   await renderApp({ url: '/money', records: { projects } });
@@ -56,6 +58,12 @@ test('without transactions the screen offers to add one', async () => {
 test('a row states its amount, projects, category and frequency', async () => {
   await renderApp({ url: '/money', records });
   expect(queryButton('Server, 3 projects · Hosting, −$100.00, Monthly')).toBeOnTheScreen();
+});
+
+test('a row’s title is the first line of its note', async () => {
+  const transactions = [{ ...payout, note: 'Payout\nInvoice 12' }];
+  await renderApp({ url: '/money', records: { projects, transactions } });
+  expect(screen.getByText('Payout')).toBeOnTheScreen();
 });
 
 test('changing the currency relabels an amount without converting it', async () => {
@@ -82,14 +90,14 @@ test('the type filter hides the other type', async () => {
 
 test('a project filter shows and sums that project’s part of a shared expense', async () => {
   await renderApp({ url: '/money', records });
-  await filterByProject('Trailmark');
+  await applyFilter('project', 'Trailmark');
   expect(queryButton(/^Server, .*−\$33\.33 of \$100\.00,/)).toBeOnTheScreen();
   expect(queryButton('Cash profit, −$33.33')).toBeOnTheScreen();
 });
 
 test('filters without a match can be cleared', async () => {
   await renderApp({ url: '/money', records });
-  await filterByProject('Trailmark');
+  await applyFilter('project', 'Trailmark');
   await selectOption('Income');
   await pressButton('Clear filters');
   expect(queryButton(/^Payout/)).toBeOnTheScreen();
@@ -97,7 +105,7 @@ test('filters without a match can be cleared', async () => {
 
 test('a new transaction starts with the filtered type and project', async () => {
   await renderApp({ url: '/money', records });
-  await filterByProject('Pingbird');
+  await applyFilter('project', 'Pingbird');
   await selectOption('Income');
   await pressButton('New transaction');
   expect(screen.getByRole('radio', { name: 'Pingbird' })).toBeChecked();
@@ -105,14 +113,14 @@ test('a new transaction starts with the filtered type and project', async () => 
 
 test('a search lists only its matches', async () => {
   await renderApp({ url: '/money', records });
-  await searchTransactions('HOST');
+  await searchList('HOST');
   expect(queryButton(/^Server/)).toBeOnTheScreen();
   expect(queryButton(/^Payout/)).toBeNull();
 });
 
 test('a search without a match says so', async () => {
   await renderApp({ url: '/money', records });
-  await searchTransactions('yacht');
+  await searchList('yacht');
   expect(screen.getByText('No note, project or category matches “yacht”.')).toBeOnTheScreen();
 });
 
@@ -135,7 +143,7 @@ test('a failed deletion shows the toast and keeps the row', async () => {
 test('a failed load can be retried', async () => {
   const context = await renderApp({ url: '/money', records });
   context.databaseDriver.shouldFail = (sql) => sql.includes('FROM transactions');
-  await filterByProject('Inkwell');
+  await applyFilter('project', 'Inkwell');
   context.databaseDriver.clearFailure();
   await pressButton('Try again');
   expect(queryButton(/^Payout/)).toBeOnTheScreen();
@@ -159,7 +167,7 @@ describe('on a wide window', () => {
 
   test('deleting the filtered project clears the filter', async () => {
     await renderApp({ url: '/money', records, windowSize: 'wide' });
-    await filterByProject('Trailmark');
+    await applyFilter('project', 'Trailmark');
     await deleteTrailmark();
     expect(queryButton(/^Payout/)).toBeOnTheScreen();
   });
@@ -171,6 +179,35 @@ describe('on a wide window', () => {
     await deleteTrailmark();
     await pressButton('Save expense');
     expect(await readAllocatedAmounts(context)).toEqual([payout.amountMinor, 4000, 4000]);
+  });
+
+  async function openServerInPaneAndModal() {
+    await renderApp({ url: '/money', records, windowSize: 'wide' });
+    await pressButton(/^Server/);
+    await act(() => router.push(`/transaction?id=${server.id}`));
+    await flushUpdates();
+  }
+
+  test('the editor shows a change that another form saves', async () => {
+    await openServerInPaneAndModal();
+    await fillField('Amount', '80');
+    await pressControl('checkbox', 'Pingbird');
+    await pressButton('Save expense');
+    expect(screen.getByRole('checkbox', { name: 'Inkwell' })).toHaveTextContent(/\$40\.00$/);
+  });
+
+  test('the editor closes when another form deletes its transaction', async () => {
+    await openServerInPaneAndModal();
+    await pressButton('Delete expense');
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
+  });
+
+  test('a project deletion does not count as a change in the open editor', async () => {
+    await renderApp({ url: '/money', records, windowSize: 'wide' });
+    await pressButton(/^Server/);
+    await deleteTrailmark();
+    await pressButton('Close');
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
   });
 
   test('deleting the selected row closes its editor', async () => {

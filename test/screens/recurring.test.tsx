@@ -53,13 +53,21 @@ describe('catch-up', () => {
     expect(await readTransactionDates(context)).toEqual(['2026-12-31']);
   });
 
-  test('reports a failure and is repeated on the next return to the foreground', async () => {
-    const context = await renderApp({
+  function launchWithFailingWrites() {
+    return renderApp({
       url: '/money',
       records,
       prepare: ({ databaseDriver }) => databaseDriver.failWrites(),
     });
+  }
+
+  test('shows the toast when its write fails', async () => {
+    await launchWithFailingWrites();
     expect(screen.getByText('Couldn’t add recurring transactions')).toBeOnTheScreen();
+  });
+
+  test('is retried on the return to the foreground after a failure', async () => {
+    const context = await launchWithFailingWrites();
     context.databaseDriver.clearFailure();
     await returnToForeground();
     expect(await readTransactionDates(context)).toEqual(['2026-12-31']);
@@ -90,6 +98,13 @@ describe('a new rule', () => {
     expect(screen.getByText('Expense scheduled for 3 Feb 2027')).toBeOnTheScreen();
   });
 
+  test('is entered beside the list on a wide window', async () => {
+    await renderApp({ url: '/money/recurring', records, windowSize: 'wide' });
+    await pressButton('New recurring transaction');
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Server/ })).toBeOnTheScreen();
+  });
+
   test('is monthly by default when it is added from Recurring', async () => {
     await renderApp({ url: '/money/recurring', records: { projects } });
     await pressButton('Add recurring transaction');
@@ -97,13 +112,21 @@ describe('a new rule', () => {
   });
 });
 
-test('Recurring is reached from Money and shows next dates and the monthly total', async () => {
-  const yearlyRule = buildRecurringRule(projects, { frequency: 'yearly', amountMinor: 12_000 });
-  await renderApp({ url: '/money', records: { projects, recurringRules: [rule, yearlyRule] } });
-  await pressButton('Recurring, −$110 a month');
-  expect(screen.getByText('−$110.00')).toBeOnTheScreen();
-  expect(screen.getByText('Next: 31 Jan')).toBeOnTheScreen();
-  expect(screen.getByText('Next: 21 Jan 2028')).toBeOnTheScreen();
+describe('the Recurring screen, opened from Money', () => {
+  beforeEach(async () => {
+    const yearlyRule = buildRecurringRule(projects, { frequency: 'yearly', amountMinor: 12_000 });
+    await renderApp({ url: '/money', records: { projects, recurringRules: [rule, yearlyRule] } });
+    await pressButton('Recurring, −$110 a month');
+  });
+
+  test('counts a twelfth of a yearly amount in the monthly total', () => {
+    expect(screen.getByText('−$110.00')).toBeOnTheScreen();
+  });
+
+  test('shows the next date of each rule', () => {
+    expect(screen.getByText('Next: 31 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Next: 21 Jan 2028')).toBeOnTheScreen();
+  });
 });
 
 test('an occurrence leads to the form of its rule', async () => {
@@ -133,6 +156,13 @@ describe('the rule form', () => {
       { date: '2027-02-28', amountMinor: 12_000 },
       { date: '2027-03-31', amountMinor: 12_000 },
     ]);
+  });
+
+  test('states the anchor day when the next date is in a short month', async () => {
+    setClock('2027-02-10T09:00');
+    await openRuleForm();
+    await pressButton('Repeat, Monthly');
+    expect(screen.getByText('On the 31st, or a shorter month’s last day')).toBeOnTheScreen();
   });
 
   test('saves after a catch-up has passed the next date that it shows', async () => {

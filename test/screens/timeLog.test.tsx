@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
+import { MINUTE_MS } from '@/constants/time';
 import { findLiveTracker } from '@/database/liveTracker';
 
-import { setClock } from '../clock';
+import { advanceClock, setClock } from '../clock';
+import { applyFilter, deleteRow, searchList } from '../listActions';
 import { renderApp, returnToForeground } from '../renderApp';
 import {
   ARCHIVED_ACTIVITY,
@@ -15,7 +17,7 @@ import {
   SUPPORT,
   TRAILMARK,
 } from '../timeLogFixtures';
-import { fillField, flushUpdates, pressButton, selectOption } from '../userActions';
+import { fillField, flushUpdates, pressButton } from '../userActions';
 
 const TABLES_ROW = /^Tables, /;
 const INBOX_ROW = /^Inbox, /;
@@ -40,18 +42,6 @@ function renderLog(options: Parameters<typeof renderApp>[0] = {}) {
 
 function listRowTitles() {
   return ['Tables', 'Inbox', 'Essay'].filter((title) => screen.queryByText(title));
-}
-
-async function deleteRow(name: RegExp) {
-  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
-  await flushUpdates();
-}
-
-async function searchEntries(text: string) {
-  await pressButton('Search');
-  await fillField('Search entries', text);
 }
 
 describe('rows', () => {
@@ -100,6 +90,17 @@ describe('rows', () => {
     });
   });
 
+  test('two taps switch the timer to another entry’s project', async () => {
+    const { database } = await renderLog();
+    await pressButton('Restart Tables, Inkwell');
+    advanceClock(10 * MINUTE_MS);
+
+    await pressButton('Restart Inbox, Trailmark');
+    await pressButton('Stop and start');
+
+    expect(await database.read(findLiveTracker)).toMatchObject({ project: TRAILMARK });
+  });
+
   test('an archived project’s entry cannot be restarted', async () => {
     await renderLog();
 
@@ -141,21 +142,18 @@ describe('filters and search', () => {
   test.each([
     ['project', ARCHIVED_PROJECT.name],
     ['activity', ARCHIVED_ACTIVITY.name],
-  ])('the log can be filtered by an archived %s', async (kind, name) => {
+  ] as const)('the log can be filtered by an archived %s', async (kind, name) => {
     await renderLog();
 
-    await pressButton(new RegExp(`^Filter by ${kind}`));
-    await selectOption(name);
+    await applyFilter(kind, name);
 
     expect(listRowTitles()).toEqual(['Essay']);
   });
 
   test('filters that match nothing can be cleared', async () => {
     await renderLog();
-    await pressButton(/^Filter by project/);
-    await selectOption('Inkwell');
-    await pressButton(/^Filter by activity/);
-    await selectOption('Support');
+    await applyFilter('project', 'Inkwell');
+    await applyFilter('activity', 'Support');
 
     await pressButton('Clear filters');
 
@@ -164,10 +162,9 @@ describe('filters and search', () => {
 
   test('a new entry takes the filtered project', async () => {
     await renderLog();
-    await pressButton(/^Filter by project/);
-    await selectOption('Inkwell');
+    await applyFilter('project', 'Inkwell');
 
-    await pressButton('Log time');
+    await pressButton('New entry');
 
     expect(screen.getByRole('button', { name: 'Project, Inkwell' })).toBeOnTheScreen();
   });
@@ -175,7 +172,7 @@ describe('filters and search', () => {
   test('a search lists only the matching entries', async () => {
     await renderLog();
 
-    await searchEntries('TRAIL');
+    await searchList('TRAIL');
 
     expect(listRowTitles()).toEqual(['Inbox']);
   });
@@ -183,14 +180,23 @@ describe('filters and search', () => {
   test('a search with no match says so', async () => {
     await renderLog();
 
-    await searchEntries('zebra');
+    await searchList('zebra');
 
     expect(screen.getByText('No note, project or activity matches “zebra”.')).toBeOnTheScreen();
   });
 
+  test('a search that a filter leaves without a match mentions the filter', async () => {
+    await renderLog();
+    await applyFilter('project', 'Inkwell');
+
+    await searchList('Inbox');
+
+    expect(screen.getByText(/matches “Inbox” with these filters\.$/)).toBeOnTheScreen();
+  });
+
   test('cancelling a search lists every entry again', async () => {
     await renderLog();
-    await searchEntries('zebra');
+    await searchList('zebra');
 
     await pressButton('Cancel search');
 
@@ -238,6 +244,14 @@ describe('editor pane', () => {
     expect(listRowTitles()).toHaveLength(3);
   });
 
+  test('the row of the open entry has the selected state', async () => {
+    await renderLog({ windowSize: 'wide' });
+
+    await pressButton(INBOX_ROW);
+
+    expect(screen.getByRole('button', { name: INBOX_ROW })).toBeSelected();
+  });
+
   test('opening another entry asks before it discards changes', async () => {
     await renderLog({ windowSize: 'wide' });
     await pressButton(INBOX_ROW);
@@ -281,6 +295,14 @@ describe('editor pane', () => {
 
     expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
   });
+});
+
+test('an empty log offers a manual entry', async () => {
+  await renderLog(buildLogOptions());
+
+  await pressButton('Log time');
+
+  expect(screen.getByLabelText('Duration')).toBeOnTheScreen();
 });
 
 test('"Try again" loads the log after a failed read', async () => {

@@ -27,8 +27,14 @@ async function openNewForm(options: Parameters<typeof renderApp>[0] = {}) {
 
 describe('a new transaction', () => {
   test('takes three taps and the amount, because it repeats the last split', async () => {
-    const last = buildTransaction([trailmark, inkwell], { sharesBp: [7000, 3000], createdAtMs: 1 });
-    const context = await renderApp({ url: '/money', records: { projects, transactions: [last] } });
+    const lastExpense = buildTransaction([trailmark, inkwell], {
+      sharesBp: [7000, 3000],
+      createdAtMs: 1,
+    });
+    const context = await renderApp({
+      url: '/money',
+      records: { projects, transactions: [lastExpense] },
+    });
     await pressButton('Add');
     await pressButton('Expense');
     await fillField('Amount', '19.99');
@@ -119,6 +125,16 @@ describe('a new transaction', () => {
       { ...keptFields, amountMinor: 30_000, note: 'First product' },
       { ...keptFields, amountMinor: 20_000, note: '' },
     ]);
+  });
+
+  test('shows a typed category only as a chip after "Save and add another"', async () => {
+    await openNewForm();
+    await fillField('Amount', '4');
+    await pressButton('New category');
+    await fillField('Category', 'Coffee');
+    await pressButton('Save and add another');
+    expect(screen.getByRole('radio', { name: 'Coffee' })).toBeChecked();
+    expect(screen.queryByLabelText('Category')).toBeNull();
   });
 
   test.each(['Save expense', 'Save and add another'])(

@@ -16,8 +16,13 @@ const FIELD_HEIGHT = 64;
 const MAX_AMOUNT_LENGTH = 20;
 const PLACEHOLDER = '0';
 
+interface AmountFieldProps {
+  autoFocus: boolean;
+  onSubmitEditing: () => void;
+}
+
 /** The large centred amount. It is already larger than body text at 200 %, so it does not scale. */
-export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
+export function AmountField(inputProps: AmountFieldProps): ReactNode {
   const { currencySymbol } = useFormatter();
   const { field, fieldState } = useController<TransactionFormValues, 'amount'>({ name: 'amount' });
   const inputRef = useRef<TextInputInstance>(null);
@@ -40,6 +45,7 @@ export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
             {field.value || PLACEHOLDER}
           </AppText>
           <AppTextInput
+            {...inputProps}
             ref={(input) => {
               inputRef.current = input;
               field.ref(input);
@@ -51,7 +57,8 @@ export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
             placeholder={PLACEHOLDER}
             inputMode="decimal"
             maxLength={MAX_AMOUNT_LENGTH}
-            autoFocus={autoFocus}
+            returnKeyType="next"
+            submitBehavior="submit"
             allowFontScaling={false}
             style={[styles.input, fontStyle]}
           />

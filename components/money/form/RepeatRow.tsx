@@ -4,7 +4,9 @@ import { useController } from 'react-hook-form';
 import { ListRow } from '@/components/common/ListRow';
 import type { Option } from '@/components/common/OptionList';
 import { OptionSheet } from '@/components/common/overlay/OptionSheet';
-import type { Frequency } from '@/domain/recurringRule';
+import { getDayStart } from '@/domain/calendarDate';
+import { changeSchedule } from '@/domain/recurrence';
+import { type Frequency, frequencySchema, type Schedule } from '@/domain/recurringRule';
 import type { TransactionFormValues } from '@/domain/transactionForm';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDate } from '@/utils/dateFormat';
@@ -12,29 +14,31 @@ import { formatDate } from '@/utils/dateFormat';
 import { FREQUENCY_LABELS } from '../moneyLabels';
 
 const NEVER_OPTION = { value: null, label: 'Never' };
+const MIN_MONTH_DAY_COUNT = 28;
 
 interface RepeatRowProps {
-  /** The date on which the occurrences are anchored. */
-  startDate: string;
-  /** Omits "Never". */
-  isRequired?: boolean;
+  /** The date of the first occurrence, or of the next one in `storedSchedule`. */
+  date: string;
+  /** The schedule of the rule that is being edited, for which "Never" is not an option. */
+  storedSchedule?: Schedule;
 }
 
-export function RepeatRow({ startDate, isRequired = false }: RepeatRowProps): ReactNode {
+function describeRepetition(frequency: Frequency, startDate: string): string {
+  if (frequency === 'yearly') return `On ${formatDate(startDate, 'd MMMM')} each year`;
+  const dayText = `On the ${formatDate(startDate, 'do')}`;
+  return getDayStart(startDate).getDate() > MIN_MONTH_DAY_COUNT
+    ? `${dayText}, or a shorter month’s last day`
+    : `${dayText} of each month`;
+}
+
+export function RepeatRow({ date, storedSchedule }: RepeatRowProps): ReactNode {
   const { field } = useController<TransactionFormValues, 'frequency'>({ name: 'frequency' });
   const sheet = useDisclosure();
-  const options: Option<Frequency | null>[] = [
-    {
-      value: 'monthly',
-      label: FREQUENCY_LABELS.monthly,
-      detail: `On the ${formatDate(startDate, 'do')} of each month`,
-    },
-    {
-      value: 'yearly',
-      label: FREQUENCY_LABELS.yearly,
-      detail: `On ${formatDate(startDate, 'd MMMM')} each year`,
-    },
-  ];
+  const options = frequencySchema.options.map((frequency): Option<Frequency | null> => {
+    const schedule = storedSchedule && changeSchedule(storedSchedule, date, frequency);
+    const detail = describeRepetition(frequency, schedule?.startDate ?? date);
+    return { value: frequency, label: FREQUENCY_LABELS[frequency], detail };
+  });
 
   return (
     <>
@@ -47,7 +51,7 @@ export function RepeatRow({ startDate, isRequired = false }: RepeatRowProps): Re
         title="Repeat"
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        options={isRequired ? options : [NEVER_OPTION, ...options]}
+        options={storedSchedule ? options : [NEVER_OPTION, ...options]}
         value={field.value}
         onChange={field.onChange}
       />

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
-import { FormLayout } from '@/components/form/FormLayout';
 import { FormLoader } from '@/components/form/FormLoader';
+import { ProjectRequired } from '@/components/form/ProjectRequired';
+import { useClosePaneOnDeletion } from '@/components/form/useClosePaneOnDeletion';
 import { loadTransactionFormData } from '@/database/transactionForm';
 import { useQuery } from '@/hooks/useQuery';
 
@@ -15,20 +14,18 @@ export function TransactionEditor({ target }: { target: TransactionTarget }): Re
   const query = useQuery(loadTransactionFormData, target.id ?? null);
   const title = target.id ? 'Edit transaction' : `New ${target.type ?? 'expense'}`;
 
+  useClosePaneOnDeletion(query.data === null);
+
   return (
     <FormLoader title={title} query={query}>
       {(data) =>
         data.transaction || data.projects.some(({ status }) => status === 'active') ? (
           <TransactionForm target={target} data={data} />
         ) : (
-          <FormLayout title={title}>
-            <EmptyState
-              icon="folder-open-outline"
-              title="Create a project first"
-              message="Income and expenses belong to projects, so you can see what each one earns."
-              action={NEW_PROJECT_ACTION}
-            />
-          </FormLayout>
+          <ProjectRequired
+            title={title}
+            message="Income and expenses belong to projects, so you can see what each one earns."
+          />
         )
       }
     </FormLoader>

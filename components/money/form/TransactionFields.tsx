@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 
 import { DateRow } from '@/components/common/DateRow';
 import { RowGroup } from '@/components/common/RowGroup';
@@ -39,16 +39,21 @@ export function TransactionFields({
   scheduleNotice,
   autoFocus = false,
 }: TransactionFieldsProps): ReactNode {
-  const { control, getValues } = useFormContext<TransactionFormValues>();
+  const { control, getValues, setFocus } = useFormContext<TransactionFormValues>();
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const date = useController({ control, name: 'date' });
+  const { defaultValues } = useFormState({ control });
   const [hasLongNote] = useState(() => getValues('note').length > MAX_SINGLE_LINE_LENGTH);
 
   return (
     <>
       <SegmentedControl label="Type" options={TYPE_OPTIONS} value={type} onChange={setType} />
-      <AmountField autoFocus={autoFocus} />
-      <CategoryField key={type} type={type} recentCategories={recentByType[type].categories} />
+      <AmountField autoFocus={autoFocus} onSubmitEditing={() => setFocus('note')} />
+      <CategoryField
+        key={`${type}:${defaultValues?.category}`}
+        type={type}
+        recentCategories={recentByType[type].categories}
+      />
       <RowGroup>
         <DateRow
           label={dateLabel}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -32,15 +32,24 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
   const today = useToday();
   const { decimalSeparator } = useDeviceLocale();
   const { closeForm } = useFormHost();
+  const initialValues = createInitialValues(data, target, today, decimalSeparator);
   const form = useForm({
     resolver: zodResolver(createTransactionFormSchema(decimalSeparator)),
-    defaultValues: createInitialValues(data, target, today, decimalSeparator),
+    defaultValues: initialValues,
   });
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const [type, date, frequency] = useWatch({ control, name: ['type', 'date', 'frequency'] });
   const submission = useTransactionSubmission(form, target);
   const deleteAction = useDeleteTransaction(transaction?.type ?? type, closeForm);
+
+  // A transaction that is open in the pane can be edited or re-split from another screen.
+  const resetUnchangedForm = useEffectEvent(() => {
+    if (!isDirty) form.reset(initialValues, { keepFieldsRef: true });
+  });
+  useEffect(() => {
+    if (transaction) resetUnchangedForm();
+  }, [transaction]);
 
   const deleteButton = transaction && (
     <IconButton
@@ -63,7 +72,7 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
       onPress={() => openRuleModal(rule.id)}
     />
   ) : (
-    <RepeatRow startDate={date} />
+    <RepeatRow date={date} />
   );
   const lastOccurrenceDate = transaction ? date : null;
   const scheduleNotice = rule ? (

@@ -16,7 +16,7 @@ import { showToast } from '@/utils/feedback/toasts';
 import { TYPE_LABELS } from '../moneyLabels';
 import type { TransactionTarget } from '../transactionTarget';
 
-type Write = (input: TransactionInput) => Promise<void>;
+type InputWriter = (input: TransactionInput) => Promise<void>;
 
 interface TransactionSubmission {
   saveAndClose: () => void;
@@ -40,11 +40,11 @@ export function useTransactionSubmission(
   const [confirmationMessage, setConfirmationMessage] = useState<string | null>(null);
   const writeAction = useAction(
     `Couldn’t save the ${type}`,
-    (write: Write, input: TransactionInput) => write(input),
+    (writeInput: InputWriter, input: TransactionInput) => writeInput(input),
   );
 
-  function submitForm(write: Write): Promise<void> {
-    return form.handleSubmit((input) => writeAction.run(write, input))();
+  function submitForm(writeInput: InputWriter): Promise<void> {
+    return form.handleSubmit((input) => writeAction.run(writeInput, input))();
   }
 
   async function saveAndClose(input: TransactionInput): Promise<void> {

@@ -1,10 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
-import { FormLayout } from '@/components/form/FormLayout';
 import { FormLoader } from '@/components/form/FormLoader';
-import { useFormHost } from '@/contexts/FormHostContext';
+import { ProjectRequired } from '@/components/form/ProjectRequired';
+import { useClosePaneOnDeletion } from '@/components/form/useClosePaneOnDeletion';
 import { type EntryFormData, loadEntryFormData } from '@/database/entryChoices';
 import { convertToFormValues, createDefaultValues } from '@/domain/timeEntryForm';
 import { useQuery } from '@/hooks/useQuery';
@@ -13,17 +11,13 @@ import type { EntryTarget } from '../entryRoute';
 import { TimeEntryForm } from './TimeEntryForm';
 
 /** Loads the entry form, for a `ModalHost` or a `SplitView`. */
-export function TimeEntryEditor({ id, projectId }: EntryTarget): ReactNode {
-  const { kind, closeForm } = useFormHost();
+export function TimeEntryEditor({ target }: { target: EntryTarget }): ReactNode {
+  const { id, projectId } = target;
   const query = useQuery(loadEntryFormData, id, projectId);
   const [openedAtMs] = useState(() => Date.now());
   const title = id ? 'Edit entry' : 'Log time';
 
-  // The list stays usable beside a pane, so the open entry can be deleted from outside the form.
-  const shouldClose = kind === 'pane' && query.data === null;
-  useEffect(() => {
-    if (shouldClose) closeForm();
-  }, [shouldClose, closeForm]);
+  useClosePaneOnDeletion(query.data === null);
 
   function renderForm(data: EntryFormData): ReactNode {
     const defaultValues = data.savedEntry
@@ -33,14 +27,10 @@ export function TimeEntryEditor({ id, projectId }: EntryTarget): ReactNode {
       return <TimeEntryForm title={title} data={data} defaultValues={defaultValues} />;
     }
     return (
-      <FormLayout title={title}>
-        <EmptyState
-          icon="folder-open-outline"
-          title="Create a project first"
-          message="Time belongs to a project, so you can see what each one costs."
-          action={NEW_PROJECT_ACTION}
-        />
-      </FormLayout>
+      <ProjectRequired
+        title={title}
+        message="Time belongs to a project, so you can see what each one costs."
+      />
     );
   }
 

@@ -3,9 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
-import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { TextButton } from '@/components/common/TextButton';
+import { FormButtons } from '@/components/form/FormButtons';
 import { FormLayout } from '@/components/form/FormLayout';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useFormHost } from '@/contexts/FormHostContext';
@@ -81,13 +80,22 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
       onPress={() => deleteAction.run(entryId)}
     />
   );
+  const duplicateButton =
+    savedEntry && project?.status === 'active'
+      ? { label: 'Duplicate to today', onPress: handleSubmit(duplicateAction.run) }
+      : undefined;
 
   return (
     <FormLayout
       title={title}
       isDirty={isDirty}
       headerAction={deleteButton}
-      footer={<Button label="Save entry" onPress={handleSubmit(saveAction.run)} />}
+      footer={
+        <FormButtons
+          primaryButton={{ label: 'Save entry', onPress: handleSubmit(saveAction.run) }}
+          secondaryButton={duplicateButton}
+        />
+      }
     >
       <DurationCard
         control={control}
@@ -111,13 +119,6 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
         placeholder="What did you work on?"
         multiline
       />
-      {savedEntry && project?.status === 'active' && (
-        <TextButton
-          label="Duplicate to today"
-          icon="copy-outline"
-          onPress={handleSubmit(duplicateAction.run)}
-        />
-      )}
     </FormLayout>
   );
 }
