@@ -1,9 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { buildNamePattern, type ControlName } from '../../test/controlName.ts';
 
 /** Thursday 21 January 2027, 15:41 in the configured time zone. */
 const DEFAULT_NOW = '2027-01-21T15:41:00-05:00';
+const ATTEMPT_TIMEOUT_MS = 3000;
 
 /** Operates the preview as a user does: by role and exact accessible name. */
 export class AppDriver {
@@ -37,12 +38,20 @@ export class AppDriver {
       .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
   }
 
-  /** Of several matches, presses the one in an open sheet, or else the first. */
+  /** Of several matches, presses the first that no sheet or other screen covers. */
   async pressControl(role: Parameters<Page['getByRole']>[0], name: ControlName) {
     const matches = this.getControl(role, name);
-    await matches.first().waitFor();
     const matchesInSheet = this.page.getByRole('dialog').locator(matches);
-    await ((await matchesInSheet.count()) > 0 ? matchesInSheet.last() : matches.first()).click();
+    let attemptCount = 0;
+    let control: Locator;
+    await matches.first().waitFor();
+    await expect(async () => {
+      const candidates = [...(await matchesInSheet.all()).reverse(), ...(await matches.all())];
+      control = candidates[attemptCount % candidates.length] ?? matches.first();
+      attemptCount += 1;
+      await control.click({ trial: true, timeout: ATTEMPT_TIMEOUT_MS });
+    }).toPass({ intervals: [50], timeout: 15 * ATTEMPT_TIMEOUT_MS });
+    await control.click();
   }
 
   pressButton(name: ControlName) {
