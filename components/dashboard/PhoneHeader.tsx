@@ -12,7 +12,7 @@ import { useLiveTracker } from '@/contexts/TrackerContext';
 
 import { TodayCaption } from './TodayCaption';
 
-/** The brand row and the live tracker, which stay in place while the cards scroll. */
+/** The brand row and the live tracker, which are fixed while the cards scroll. */
 export function PhoneHeader(): ReactNode {
   const isTracking = useLiveTracker() !== null;
   return (

@@ -7,7 +7,7 @@ const HEIGHT = 42;
 const DOT_RADIUS = 3;
 
 interface SparklineProps {
-  /** At least two values, drawn at equal intervals. */
+  /** Drawn at equal intervals. The first is 0, and nothing is drawn when all are 0. */
   values: number[];
   width: number;
   /** A colour value. */

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Grid } from '@/components/common/Grid';
-import { FigureTile } from '@/components/figures/FigureTile';
+import type { Tile } from '@/components/figures/FigureTile';
+import { FigureTileGrid } from '@/components/figures/FigureTileGrid';
+import { buildProfitTiles } from '@/components/figures/profitTiles';
 import { useFormatter } from '@/contexts/LocaleContext';
-import {
-  calculateCashProfit,
-  calculateEarnedPerHour,
-  calculateProfit,
-  calculateRoiPercent,
-} from '@/domain/profit';
 import type { Totals } from '@/domain/totals';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
@@ -16,39 +11,19 @@ import { formatDuration } from '@/utils/durationFormat';
 
 /** The total of all projects on tablets. */
 export function TotalTiles({ totals }: { totals: Totals }): ReactNode {
-  const { formatShortMoney, formatPercent } = useFormatter();
-  const { defaultHourlyRateMinor } = useSettings();
+  const formatter = useFormatter();
+  const { defaultHourlyRateMinor: rateMinor } = useSettings();
   const isWide = useLayoutSize() === 'wide';
-  const profitMinor = calculateProfit(totals);
-  const cashProfitMinor = calculateCashProfit(totals);
-  const earnedPerHourMinor = calculateEarnedPerHour(totals);
-
+  const { profit, cashProfit, earnedPerHour } = buildProfitTiles(totals, rateMinor, formatter);
+  const time: Tile = {
+    kind: 'time',
+    value: formatDuration(totals.durationMs),
+    caption: `Worth ${formatter.formatShortMoney(totals.timeCostMinor)}`,
+  };
   return (
-    <Grid columnCount={isWide ? 4 : 2}>
-      <FigureTile
-        kind="profit"
-        value={formatShortMoney(profitMinor, { signed: true })}
-        caption={`ROI ${formatPercent(calculateRoiPercent(totals))}`}
-        captionKind="roi"
-        isNegative={profitMinor < 0}
-      />
-      <FigureTile
-        kind="cashProfit"
-        value={formatShortMoney(cashProfitMinor, { signed: true })}
-        caption="Before your time"
-        isNegative={cashProfitMinor < 0}
-      />
-      <FigureTile
-        kind="time"
-        value={formatDuration(totals.durationMs)}
-        caption={`Worth ${formatShortMoney(totals.timeCostMinor)}`}
-      />
-      <FigureTile
-        kind="earnedPerHour"
-        value={formatShortMoney(earnedPerHourMinor)}
-        caption={`Your rate is ${formatShortMoney(defaultHourlyRateMinor)}`}
-        isNegative={earnedPerHourMinor !== null && earnedPerHourMinor < 0}
-      />
-    </Grid>
+    <FigureTileGrid
+      tiles={[profit, cashProfit, time, earnedPerHour]}
+      maxColumnCount={isWide ? 4 : 2}
+    />
   );
 }

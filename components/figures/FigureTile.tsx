@@ -1,20 +1,21 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FittedText } from '@/components/common/FittedText';
 import { SPACING } from '@/constants/theme';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { ExplainedFigure } from './ExplainedFigure';
 import { FIGURE_EXPLANATIONS, type FigureKind } from './figureExplanations';
 
 /** The average width of a character of the value, in points. */
-const CHARACTER_WIDTH = 17;
-/** Assumed before the first layout and while the tile is hidden. */
-const MIN_TILE_WIDTH = 130;
+const CHARACTER_WIDTH = 16.5;
+/** Assumed before the first layout. */
+const INITIAL_TILE_WIDTH = 200;
 
-interface FigureTileProps {
+export interface Tile {
   kind: FigureKind;
   value: string;
   caption: string;
@@ -23,15 +24,18 @@ interface FigureTileProps {
   isNegative?: boolean;
 }
 
-/** A card with one figure, for a `Grid` on tablets. */
-export function FigureTile({
-  kind,
-  value,
-  caption,
-  captionKind,
-  isNegative = false,
-}: FigureTileProps): ReactNode {
-  const [width, setWidth] = useState(MIN_TILE_WIDTH);
+interface FigureTileProps {
+  tile: Tile;
+  /** The length of the longest value in the grid, which sets one font size for all its tiles. */
+  maxValueLength: number;
+}
+
+/** A card with one figure, on tablets. */
+export function FigureTile({ tile, maxValueLength }: FigureTileProps): ReactNode {
+  const { kind, value, caption, captionKind, isNegative = false } = tile;
+  const [size, handleLayout] = useMeasuredSize();
+  const valueWidth = (size?.width ?? INITIAL_TILE_WIDTH) - 2 * SPACING.lg;
+  const fontSizeFactor = valueWidth / (maxValueLength * CHARACTER_WIDTH);
   return (
     <ExplainedFigure
       kind={kind}
@@ -40,16 +44,13 @@ export function FigureTile({
       caption={caption}
       style={styles.tile}
     >
-      <Card
-        onLayout={({ nativeEvent }) => setWidth(Math.max(MIN_TILE_WIDTH, nativeEvent.layout.width))}
-        style={styles.card}
-      >
+      <Card onLayout={handleLayout} style={styles.card}>
         <AppText variant="caption" color="textMuted">
           {FIGURE_EXPLANATIONS[kind].title}
         </AppText>
         <FittedText
           variant="screenTitle"
-          fullSizeLength={(width - 2 * SPACING.lg) / CHARACTER_WIDTH}
+          fullSizeLength={value.length * fontSizeFactor}
           color={isNegative ? 'negative' : 'text'}
         >
           {value}

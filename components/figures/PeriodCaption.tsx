@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.md,
     pointerEvents: 'box-none',
   },
-  caption: { maxWidth: '45%' },
+  // The padding cancels the row's margins when large text makes the caption its tallest child.
+  caption: { maxWidth: '45%', paddingVertical: SPACING.md },
 });

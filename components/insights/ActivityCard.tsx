@@ -40,7 +40,7 @@ export function ActivityCard({ insights, dataKey }: InsightsCardProps): ReactNod
   if (shares.length === 0) {
     return (
       <ChartCard title={TITLE}>
-        <ChartMessage>No time logged in this range</ChartMessage>
+        <ChartMessage>No time logged in this period</ChartMessage>
       </ChartCard>
     );
   }

@@ -38,7 +38,7 @@ export function CategoryCard({ expenses, columnCount }: CategoryCardProps): Reac
       }
     >
       {shares.length === 0 ? (
-        <ChartMessage>No expenses in this range</ChartMessage>
+        <ChartMessage>No expenses in this period</ChartMessage>
       ) : (
         <ShareList
           shares={shares.slice(0, MAX_ITEM_COUNT)}

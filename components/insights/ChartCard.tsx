@@ -45,7 +45,7 @@ export function ChartCard({
   );
 }
 
-/** Takes the place of a chart that has no data. */
+/** Replaces a chart that has no data. */
 export function ChartMessage({ children }: { children: string }): ReactNode {
   return (
     <View style={styles.message}>
@@ -58,8 +58,8 @@ export function ChartMessage({ children }: { children: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   captionHeader: { marginBottom: -SPACING.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1, minWidth: '30%' },
   message: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xl },
 });

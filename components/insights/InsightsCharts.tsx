@@ -10,7 +10,7 @@ import { useLayoutSize } from '@/hooks/useLayout';
 import { ActivityCard } from './ActivityCard';
 import { CategoryCard } from './CategoryCard';
 import { IncomeCostCard } from './IncomeCostCard';
-import { InsightsTiles } from './InsightsFigures';
+import { InsightsTiles } from './InsightsTiles';
 import { ProfitTrendCard } from './ProfitTrendCard';
 import { RoiCard } from './RoiCard';
 
@@ -40,7 +40,7 @@ export function InsightsCharts({
   onTrendModeChange,
 }: InsightsChartsProps): ReactNode {
   const layoutSize = useLayoutSize();
-  const { range, projectId, totals, projectResults, categoryExpenses } = insights;
+  const { range, projectId, categoryExpenses } = insights;
   const cardProps = { insights, dataKey: `${range.startDate} ${range.endDate} ${projectId}` };
 
   const trendCard = (
@@ -71,11 +71,7 @@ export function InsightsCharts({
   }
   return (
     <View style={styles.column}>
-      <InsightsTiles
-        totals={totals}
-        earningProjectCount={projectResults.filter((result) => result.incomeMinor > 0).length}
-        hourlyRateMinor={hourlyRateMinor}
-      />
+      <InsightsTiles insights={insights} hourlyRateMinor={hourlyRateMinor} />
       {layoutSize === 'wide' ? (
         <>
           <WideRow main={trendCard} side={roiCard} />

@@ -53,7 +53,7 @@ export function EmptyRangeState({
     <EmptyState
       icon="calendar-clear-outline"
       tone="neutral"
-      title={range ? 'Nothing in this range' : 'Nothing for this project'}
+      title={range ? 'Nothing in this period' : 'Nothing for this project'}
       message={`${subject} no time or money logged ${range ? `for ${formatDateRange(range)}` : 'yet'}.`}
       action={
         range

@@ -28,7 +28,7 @@ export function InsightsScreen(): ReactNode {
           period={period}
           onPeriodChange={setPeriod}
           projects={query.data?.summary.projects ?? []}
-          project={project}
+          projectId={project?.id ?? null}
           onProjectChange={setProjectId}
         />
       }

@@ -8,7 +8,7 @@ import type { TrendMode } from '@/domain/charts/timeSeries';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { ChartCard, type InsightsCardProps } from './ChartCard';
-import { InsightsFigureRows } from './InsightsFigures';
+import { InsightsFigureRows } from './InsightsFigureRows';
 import { ProfitTrendChart } from './ProfitTrendChart';
 
 const TITLE = 'Profit trend';
@@ -57,7 +57,7 @@ export function ProfitTrendCard({
           {
             value: 'cumulative',
             label: labels.cumulative,
-            detail: 'A running total over the range',
+            detail: 'A running total over the period',
           },
         ]}
         value={mode}

@@ -35,9 +35,10 @@ export function RangeChips({ value, onChange, parentPadding }: RangeChipsProps):
   const visibleWidth = size ? size.width + parentPadding - SPACING.md : Infinity;
   const scrollX = Math.max(0, (rightEdges[selectedKey] ?? 0) - visibleWidth);
 
+  // `selectedKey` is a dependency because the user can scroll the row while `scrollX` stays 0.
   useEffect(() => {
     rowRef.current?.scrollTo({ x: scrollX });
-  }, [scrollX]);
+  }, [scrollX, selectedKey]);
 
   function recordRightEdge(key: ChipKey, event: LayoutChangeEvent): void {
     const { x, width } = event.nativeEvent.layout;
@@ -45,7 +46,7 @@ export function RangeChips({ value, onChange, parentPadding }: RangeChipsProps):
   }
 
   return (
-    <View role="radiogroup" aria-label="Range" onLayout={handleLayout} style={styles.group}>
+    <View role="radiogroup" aria-label="Period" onLayout={handleLayout} style={styles.group}>
       <ChipRow ref={rowRef} parentPadding={parentPadding}>
         {CHIP_PRESETS.map((preset) => (
           <View key={preset} onLayout={(event) => recordRightEdge(preset, event)}>

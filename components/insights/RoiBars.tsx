@@ -10,7 +10,8 @@ import type { RankedProject, RoiScale } from '@/domain/charts/roiRanking';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { getProjectColors } from '@/utils/projectColors';
 
-const BAR_HEIGHT = 16;
+import { BAR_HEIGHT } from './roiLayout';
+
 const ROUNDED_END = { topRight: 5, bottomRight: 5 };
 /** The distances from the end of a truncated bar to its two diagonal gaps. */
 const TRUNCATION_GAP_OFFSETS = [14, 20];

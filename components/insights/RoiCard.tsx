@@ -23,18 +23,21 @@ interface RoiCardProps extends InsightsCardProps {
 export function RoiCard({ insights, dataKey, allTimeResults }: RoiCardProps): ReactNode {
   const projects = rankProjects(insights.projectResults, allTimeResults);
   const breakEvenText = describeBreakEven(projects, useFormatter());
+  // With one project below break-even, `breakEvenText` already has its name and amount.
+  const showsBreakEven = projects.filter(({ breakEvenMinor }) => breakEvenMinor > 0).length > 1;
+  const chartProps = { dataKey, showsBreakEven };
   return (
     <ChartCard
       title={TITLE}
       accessory={
         projects.length > MAX_ROW_COUNT && (
           <ShowAllButton sheetTitle={TITLE} itemCount={projects.length} itemNoun="projects">
-            <RoiChart projects={projects} dataKey={dataKey} />
+            <RoiChart projects={projects} {...chartProps} />
           </ShowAllButton>
         )
       }
     >
-      <RoiChart projects={projects.slice(0, MAX_ROW_COUNT)} dataKey={dataKey} />
+      <RoiChart projects={projects.slice(0, MAX_ROW_COUNT)} {...chartProps} />
       <ExplainedFigure kind="breakEven" value={breakEvenText} style={styles.breakEven}>
         <AppText variant="caption" color="textMuted">
           {breakEvenText}

@@ -1,34 +1,38 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/theme';
 import { createRoiScale, type RankedProject } from '@/domain/charts/roiRanking';
 import { splitIntoBatches } from '@/utils/collections';
 
 import { RoiBars } from './RoiBars';
-import { NAME_COLUMN_WIDTH, RoiRow, VALUE_COLUMN_WIDTH } from './RoiRow';
+import { selectRoiLayout } from './roiLayout';
+import { RoiRow } from './RoiRow';
 
-const ROW_HEIGHT = 46;
-/** Keeps each canvas below the maximum texture size of the GPU, also at 200 % text. */
-const ROWS_PER_CANVAS = 14;
+/** Keeps each canvas below a GPU texture size of 4096 pixels, also at 200 % text. */
+const ROWS_PER_CANVAS = 10;
 
-export function RoiChart({
-  projects,
-  dataKey,
-}: {
+interface RoiChartProps {
   projects: RankedProject[];
   dataKey: string;
-}): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  /** Adds the amount to break even below each name. */
+  showsBreakEven: boolean;
+}
+
+export function RoiChart({ projects, dataKey, showsBreakEven }: RoiChartProps): ReactNode {
+  const layout = selectRoiLayout(useWindowDimensions().fontScale);
   const [selection, setSelection] = useState<{ dataKey: string; id: string } | null>(null);
   const selectedId = selection?.dataKey === dataKey ? selection.id : null;
-  const rowHeight = ROW_HEIGHT * Math.max(1, Math.min(fontScale, MAX_FONT_SCALE));
   const scale = createRoiScale(projects);
   return (
     <View role="group" aria-label="ROI per project" style={styles.chart}>
       {splitIntoBatches(projects, ROWS_PER_CANVAS).map((batch, batchIndex) => (
         <View key={batchIndex}>
-          <RoiBars projects={batch} scale={scale} dataKey={dataKey} style={styles.bars} />
+          <RoiBars
+            projects={batch}
+            scale={scale}
+            dataKey={dataKey}
+            style={[styles.bars, layout.barInsets]}
+          />
           {batch.map((project) => {
             const isSelected = project.id === selectedId;
             const tooltipSide = project === projects[0] ? 'below' : 'above';
@@ -36,7 +40,8 @@ export function RoiChart({
               <RoiRow
                 key={project.id}
                 project={project}
-                height={rowHeight}
+                layout={layout}
+                showsBreakEven={showsBreakEven}
                 tooltipSide={isSelected ? tooltipSide : null}
                 onPress={() => setSelection(isSelected ? null : { dataKey, id: project.id })}
               />
@@ -51,11 +56,5 @@ export function RoiChart({
 const styles = StyleSheet.create({
   // The z-index keeps a tooltip above the text that follows the chart.
   chart: { flexGrow: 1, justifyContent: 'center', zIndex: 1 },
-  bars: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: NAME_COLUMN_WIDTH,
-    right: VALUE_COLUMN_WIDTH,
-  },
+  bars: { position: 'absolute', top: 0, bottom: 0 },
 });

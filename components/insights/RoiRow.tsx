@@ -11,19 +11,24 @@ import type { RankedProject } from '@/domain/charts/roiRanking';
 import { calculateCost, calculateProfit } from '@/domain/profit';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-/** The bars are drawn between these two columns. */
-export const NAME_COLUMN_WIDTH = '40%';
-export const VALUE_COLUMN_WIDTH = '22%';
+import { BAR_HEIGHT, type RoiLayout } from './roiLayout';
 
 interface RoiRowProps {
   project: RankedProject;
-  height: number;
+  layout: RoiLayout;
+  showsBreakEven: boolean;
   /** Null hides the tooltip. */
   tooltipSide: 'above' | 'below' | null;
   onPress: () => void;
 }
 
-export function RoiRow({ project, height, tooltipSide, onPress }: RoiRowProps): ReactNode {
+export function RoiRow({
+  project,
+  layout,
+  showsBreakEven,
+  tooltipSide,
+  onPress,
+}: RoiRowProps): ReactNode {
   const styles = useStyles();
   const { formatPercent, formatShortMoney } = useFormatter();
   const { name, roiPercent, breakEvenMinor } = project;
@@ -37,20 +42,25 @@ export function RoiRow({ project, height, tooltipSide, onPress }: RoiRowProps): 
         aria-label={[`ROI of ${name}`, roiText, breakEvenText].filter(Boolean).join(', ')}
         accessibilityHint={`${profitText} ${costText}`}
         onPress={onPress}
-        style={[styles.row, { height }]}
+        style={[styles.row, { height: layout.rowHeight, alignItems: layout.textAlignment }]}
       >
-        <AppText variant="label" weight="medium" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="label"
+          weight="medium"
+          numberOfLines={1}
+          style={[styles.name, { maxWidth: layout.nameWidth }]}
+        >
           {name}
         </AppText>
         <FittedText
           variant="label"
-          fullSizeLength={6}
+          fullSizeLength={7}
           color={roiPercent !== null && roiPercent < 0 ? 'negative' : 'text'}
-          style={styles.value}
+          style={[styles.value, { maxWidth: layout.valueWidth }]}
         >
           {roiText}
         </FittedText>
-        {breakEvenText && (
+        {showsBreakEven && breakEvenText && (
           <AppText variant="micro" color="textMuted" numberOfLines={1} style={styles.breakEven}>
             {breakEvenText}
           </AppText>
@@ -70,14 +80,15 @@ export function RoiRow({ project, height, tooltipSide, onPress }: RoiRowProps): 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { zIndex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  name: { width: NAME_COLUMN_WIDTH, paddingRight: SPACING.sm },
-  value: { width: VALUE_COLUMN_WIDTH, textAlign: 'right' },
-  // The background hides the zero line behind a long amount.
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  // The background of each text hides the zero line behind it.
+  name: { paddingRight: SPACING.sm, backgroundColor: colors.cardBackground },
+  value: { backgroundColor: colors.cardBackground },
   breakEven: {
     position: 'absolute',
     left: 0,
-    bottom: 0,
+    top: '50%',
+    marginTop: BAR_HEIGHT / 2 + 1,
     maxWidth: '100%',
     paddingRight: SPACING.xs,
     backgroundColor: colors.cardBackground,

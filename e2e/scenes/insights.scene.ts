@@ -58,12 +58,14 @@ test('insights with sample data', async ({ app, page, capture }) => {
 
 test('insights with custom ranges', async ({ app, capture }) => {
   await app.open('/insights?scenario=sample');
+  await waitForChart(getChart(app.page, TREND_CHART));
   await app.selectOption('Custom');
   await capture('insights-period-sheet');
   await app.pickDate('To', '2020-01-31');
   await capture('insights-period-invalid');
   await app.pickDate('From', '2020-01-01');
   await app.pressButton('Use this range');
+  await app.getText('Nothing in this period').waitFor();
   await capture('insights-no-results');
 
   await selectCustomRange(app, '2027-01-21', '2027-01-21');

@@ -59,7 +59,7 @@ describe('states', () => {
     await renderInsights();
     await selectOption('Custom');
     await selectOption('Last year');
-    expect(screen.getByText('Nothing in this range')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing in this period')).toBeOnTheScreen();
 
     await pressButton('Show all time');
 
@@ -93,7 +93,7 @@ describe('states', () => {
     await renderInsights({ records: { projects: [project], activities: [activity], timeEntries } });
 
     expectButton('ROI of Inkwell, —');
-    expect(screen.getByText('No expenses in this range')).toBeOnTheScreen();
+    expect(screen.getByText('No expenses in this period')).toBeOnTheScreen();
   });
 });
 
@@ -130,6 +130,24 @@ describe('figures', () => {
 
     expectButton('ROI of Trailmark, —, $80 to break even');
   });
+
+  test('the amount of the only project below break-even is shown once', async () => {
+    await renderInsights({ records: buildMixedRecords() });
+
+    expect(screen.getByText(/to break even/)).toHaveTextContent(
+      'Trailmark needs $80 more to break even.',
+    );
+  });
+
+  test('each of several projects below break-even shows its own amount', async () => {
+    const records = buildMixedRecords();
+    records.transactions.push(buildTransaction([records.projects[2]], { amountMinor: 3000 }));
+
+    await renderInsights({ records });
+
+    expect(screen.getByText('$80 to break even')).toBeOnTheScreen();
+    expect(screen.getByText('$30 to break even')).toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {
@@ -139,7 +157,7 @@ describe('filters', () => {
     await filterByProject(/^Trailmark/);
 
     expectButton('Profit, −$80');
-    expect(screen.getByText('No time logged in this range')).toBeOnTheScreen();
+    expect(screen.getByText('No time logged in this period')).toBeOnTheScreen();
   });
 
   test('deleting the filtered project shows all projects', async () => {
