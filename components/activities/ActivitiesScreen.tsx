@@ -5,20 +5,18 @@ import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/overlay/Sheet';
 import { QueryView } from '@/components/common/QueryView';
-import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { RowGrid } from '@/components/list/RowGrid';
 import { useFormatter } from '@/contexts/LocaleContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { type ActivityUsage, listActivityUsage } from '@/database/activityUsage';
-import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
-import { ensureActivity } from '@/services/activities';
 
 import { ActivityNameForm } from './ActivityNameForm';
 import { ActivitySheet } from './ActivitySheet';
+import { useCreateActivity } from './useCreateActivity';
 
 interface ActivityGroupProps {
   title: string;
@@ -32,7 +30,7 @@ function ActivityGroup({ title, activities, onSelect }: ActivityGroupProps): Rea
   return (
     <>
       <SectionHeader title={title} />
-      <RowGroup>
+      <RowGrid>
         {activities.map((activity) => (
           <ListRow
             key={activity.id}
@@ -45,22 +43,17 @@ function ActivityGroup({ title, activities, onSelect }: ActivityGroupProps): Rea
             onPress={() => onSelect(activity)}
           />
         ))}
-      </RowGroup>
+      </RowGrid>
     </>
   );
 }
 
 export function ActivitiesScreen(): ReactNode {
-  const services = useServices();
   const query = useQuery(listActivityUsage);
   const createSheet = useDisclosure();
   const editSheet = useDisclosure();
   const [selectedActivity, setSelectedActivity] = useState<ActivityUsage | null>(null);
-
-  const createAction = useAction('Couldn’t add the activity', async (name: string) => {
-    await ensureActivity(services, name);
-    createSheet.close();
-  });
+  const createAction = useCreateActivity(createSheet.close);
 
   function selectActivity(activity: ActivityUsage): void {
     setSelectedActivity(activity);

@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { SPACING } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
 import type { Activity } from '@/domain/activity';
-import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { ensureActivity } from '@/services/activities';
 
 import { ActivityNameForm } from './ActivityNameForm';
+import { useCreateActivity } from './useCreateActivity';
 
 const SUGGESTED_NAMES = ['Coding', 'Design', 'Marketing', 'Support'];
 
@@ -22,15 +20,13 @@ interface ActivityChipsProps {
 
 /** Chooses an activity or creates one inline. With no activities it suggests a few. */
 export function ActivityChips({ activities, value, onChange }: ActivityChipsProps): ReactNode {
-  const services = useServices();
   const nameForm = useDisclosure();
   const choices = activities.filter(({ id, archived }) => !archived || id === value);
   const suggestedNames = choices.length === 0 ? SUGGESTED_NAMES : [];
 
-  const createAction = useAction('Couldn’t add the activity', async (name: string) => {
-    const activity = await ensureActivity(services, name);
+  const createAction = useCreateActivity((activityId) => {
     nameForm.close();
-    onChange(activity.id);
+    onChange(activityId);
   });
 
   if (nameForm.isOpen) {

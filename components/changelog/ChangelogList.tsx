@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
-import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { ROW_ANIMATIONS } from '@/components/list/rowAnimations';
+import { SPACING } from '@/constants/theme';
 import { useToday } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { loadChangelog } from '@/database/changelog';
@@ -34,15 +35,12 @@ export function ChangelogList({ project, header }: ChangelogListProps): ReactNod
   // FlatList does not recycle its rows, so an added or deleted release can animate.
   return (
     <Animated.FlatList
-      itemLayoutAnimation={LinearTransition.duration(TRANSITION_MS)}
+      itemLayoutAnimation={ROW_ANIMATIONS.layout}
       skipEnteringExitingAnimations
       data={query.hasError ? [] : (query.data ?? [])}
       keyExtractor={({ release }) => release.id}
       renderItem={({ item: entry, index }) => (
-        <Animated.View
-          entering={FadeIn.duration(TRANSITION_MS)}
-          exiting={FadeOut.duration(TRANSITION_MS)}
-        >
+        <Animated.View entering={ROW_ANIMATIONS.entering} exiting={ROW_ANIMATIONS.exiting}>
           <TimelineItem
             markerColor={index === 0 ? projectColor : theme.colors.textMuted}
             isFirst={index === 0}

@@ -15,9 +15,7 @@ import { getReleaseTitle } from '@/domain/release';
 import { formatDate } from '@/utils/dateFormat';
 import { formatShortDuration } from '@/utils/durationFormat';
 
-/** Longer text is truncated. The release form shows all of it. */
-const MAX_LINE_COUNTS = { whatShipped: 10, why: 5 };
-const WHY_LABEL = 'Why it mattered';
+import { ReleaseNotes, WHY_LABEL } from './ReleaseNotes';
 
 interface ReleaseCardProps {
   entry: ChangelogEntry;
@@ -59,24 +57,7 @@ export function ReleaseCard({ entry, onDelete }: ReleaseCardProps): ReactNode {
                 {dateText}
               </AppText>
             </View>
-            <AppText variant="label" weight="regular" numberOfLines={MAX_LINE_COUNTS.whatShipped}>
-              {whatShipped}
-            </AppText>
-            {why !== '' && (
-              <View>
-                <AppText variant="caption" weight="semibold" color="textMuted">
-                  {WHY_LABEL}
-                </AppText>
-                <AppText
-                  variant="label"
-                  weight="regular"
-                  color="textMuted"
-                  numberOfLines={MAX_LINE_COUNTS.why}
-                >
-                  {why}
-                </AppText>
-              </View>
-            )}
+            <ReleaseNotes whatShipped={whatShipped} why={why} />
             <Divider />
             <View style={styles.effort}>
               <Icon name="time-outline" size={15} color="textMuted" />

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { ProjectMonogram } from '@/components/common/ProjectMonogram';
 import { QueryView } from '@/components/common/QueryView';
-import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { TextButton } from '@/components/common/TextButton';
+import { RowGrid } from '@/components/list/RowGrid';
 import { useProjectActions } from '@/components/projects/useProjectActions';
-import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatter, useToday } from '@/contexts/LocaleContext';
 import { type ArchivedProject, loadArchivedProjects } from '@/database/archivedProjects';
 import { calculateProfit } from '@/domain/profit';
@@ -25,16 +24,12 @@ function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactN
   const { restoreProject } = useProjectActions();
   const profitText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
   return (
-    <Animated.View
-      exiting={FadeOut.duration(TRANSITION_MS)}
-      layout={LinearTransition.duration(TRANSITION_MS)}
-      style={styles.row}
-    >
+    <View style={styles.row}>
       <ProjectMonogram project={project} />
       <View style={styles.project}>
         <ListRow
           label={project.name}
-          detail={`Profit ${profitText} · ${formatDuration(allTimeTotals.durationMs)}`}
+          detail={`${formatDuration(allTimeTotals.durationMs)} · Profit ${profitText}`}
           trailing={null}
           onPress={() => router.navigate(`/projects/${project.id}`)}
         />
@@ -44,7 +39,7 @@ function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactN
         accessibilityLabel={`Restore ${project.name}`}
         onPress={() => restoreProject(project)}
       />
-    </Animated.View>
+    </View>
   );
 }
 
@@ -64,11 +59,11 @@ function ArchivedProjectList({ items }: { items: ArchivedProject[] }): ReactNode
       <AppText variant="label" weight="regular" color="textMuted" style={styles.explanation}>
         These projects have no card on the Dashboard, but still count in your totals and Insights.
       </AppText>
-      <RowGroup>
+      <RowGrid>
         {items.map((item) => (
           <ArchivedProjectRow key={item.project.id} {...item} />
         ))}
-      </RowGroup>
+      </RowGrid>
     </>
   );
 }

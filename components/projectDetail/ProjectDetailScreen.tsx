@@ -14,7 +14,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
 
 import { ProjectHeader } from './ProjectHeader';
-import { ProjectTabNavigator } from './ProjectTabs';
+import { ProjectTabNavigator } from './ProjectTabNavigator';
 
 const PERIOD_PRESETS: PeriodPreset[] = [
   'thisMonth',

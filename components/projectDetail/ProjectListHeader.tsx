@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useProjectDetail } from '@/contexts/ProjectDetailContext';
 
 import { ProjectSummary } from './ProjectSummary';
-import { ProjectTabBar } from './ProjectTabs';
+import { ProjectTabBar } from './ProjectTabBar';
 
 interface ProjectListHeaderProps {
   /** The heading of the list. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { listReleases } from '@/database/releases';
 import type { Records } from '@/domain/records';
@@ -11,8 +11,9 @@ import {
   buildTransaction,
 } from '../builders';
 import { setClock, setTimeZone } from '../clock';
+import { deleteRow } from '../listActions';
 import { renderApp } from '../renderApp';
-import { fillField, flushUpdates, pickDate, pressButton, selectOption } from '../userActions';
+import { fillField, pickDate, pressButton, selectOption } from '../userActions';
 
 const project = buildProject({ name: 'Inkwell' });
 const release = buildRelease(project, { version: '2.3', shippedOn: '2026-12-14', createdAtMs: 1 });
@@ -64,10 +65,7 @@ describe('changelog', () => {
   test('deletes a release through the row’s accessibility action', async () => {
     await renderChangelog();
 
-    await fireEvent(screen.getByRole('button', { name: /^2\.3,/ }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
-    await flushUpdates();
+    await deleteRow(/^2\.3,/);
 
     expect(screen.getByRole('heading', { name: 'No releases yet' })).toBeOnTheScreen();
   });

@@ -1,5 +1,7 @@
 import { screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
+import { TEXT_STYLES } from '@/constants/theme';
 import { HOUR_MS } from '@/constants/time';
 import type { Project } from '@/domain/project';
 
@@ -57,6 +59,18 @@ describe('total', () => {
     await renderApp({ records });
 
     expect(getButton('ROI, 25 %')).toBeOnTheScreen();
+  });
+
+  test('has one font size in all tiles when one value is long', async () => {
+    const records = buildJanuaryRecords();
+    records.transactions.push(buildTransaction(records.projects, { amountMinor: 900_025_000 }));
+
+    await renderApp({ records, windowSize: 'wide', settings: { currency: 'CAD' } });
+
+    const [profitText] = screen.getAllByText('−CA$9,000,000');
+    const { fontSize } = StyleSheet.flatten(profitText.props.style);
+    expect(fontSize).toBeLessThan(TEXT_STYLES.screenTitle.fontSize);
+    expect(screen.getAllByText('3h 00m')[0]).toHaveStyle({ fontSize });
   });
 
   test('includes archived projects', async () => {
@@ -232,7 +246,7 @@ describe('archived projects', () => {
 
     await pressButton('1 archived project');
 
-    expect(screen.getByText('Profit +$250.00 · 3h 00m')).toBeOnTheScreen();
+    expect(screen.getByText('3h 00m · Profit +$250.00')).toBeOnTheScreen();
   });
 
   test('get a card again when restored', async () => {

@@ -108,6 +108,30 @@ describe('an activity', () => {
     await pressButton('Save name');
   }
 
+  async function createActivity(name) {
+    await pressButton('New activity');
+    await fillField('Activity name', name);
+    await pressButton('Add activity');
+  }
+
+  test.each(['compact', 'wide'] as const)('can be created in a %s window', async (windowSize) => {
+    await renderApp({ url: '/settings/activities', windowSize });
+
+    await createActivity('Research');
+
+    expect(screen.getByRole('button', { name: 'Research, Not used' })).toBeOnTheScreen();
+  });
+
+  test('that is new keeps its typed name after a failed write', async () => {
+    const { databaseDriver } = await renderSettings('/settings/activities');
+    databaseDriver.failWrites();
+
+    await createActivity('Research');
+
+    expect(screen.getByText('Couldn’t add the activity')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Activity name')).toHaveDisplayValue('Research');
+  });
+
   test('can be renamed', async () => {
     await renderSettings('/settings/activities');
 

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
-import { FormLayout } from '@/components/form/FormLayout';
 import { FormLoader } from '@/components/form/FormLoader';
+import { ProjectRequired } from '@/components/form/ProjectRequired';
 import { loadReleaseFormData, type ReleaseFormData } from '@/database/releaseForm';
 import { useQuery } from '@/hooks/useQuery';
 
 import { ReleaseForm } from './ReleaseForm';
 
-interface ReleaseFormScreenProps {
+interface ReleaseEditorProps {
   /** The release to edit. Without it the form creates one. */
   releaseId?: string;
   /** Presets the project of a new release. */
   projectId?: string;
 }
 
-export function ReleaseFormScreen({ releaseId, projectId }: ReleaseFormScreenProps): ReactNode {
+export function ReleaseEditor({ releaseId, projectId }: ReleaseEditorProps): ReactNode {
   const query = useQuery(loadReleaseFormData, releaseId);
   const title = releaseId ? 'Edit release' : 'New release';
 
@@ -27,16 +25,7 @@ export function ReleaseFormScreen({ releaseId, projectId }: ReleaseFormScreenPro
       : data.projects.filter(({ status }) => status === 'active');
 
     if (!data.release && !firstChoice) {
-      return (
-        <FormLayout title={title}>
-          <EmptyState
-            icon="rocket-outline"
-            title="Create a project first"
-            message="Every release belongs to a project."
-            action={NEW_PROJECT_ACTION}
-          />
-        </FormLayout>
-      );
+      return <ProjectRequired title={title} message="Every release belongs to a project." />;
     }
     const initialProjectId = firstChoice && otherChoices.length === 0 ? firstChoice.id : '';
     return <ReleaseForm {...data} title={title} initialProjectId={initialProjectId} />;

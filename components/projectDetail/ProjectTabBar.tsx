@@ -1,4 +1,4 @@
-import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
+import { useTabTrigger } from 'expo-router/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { StretchInX } from 'react-native-reanimated';
@@ -10,27 +10,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { playHaptic } from '@/utils/feedback/haptics';
 
-const TABS = [
-  { name: 'Time', subpath: '' },
-  { name: 'Money', subpath: '/money' },
-  { name: 'Changelog', subpath: '/changelog' },
-] as const;
-
-/** Renders the selected tab's route. Back leaves the project, whichever tab is selected. */
-export function ProjectTabNavigator({ projectId }: { projectId: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Tabs options={{ backBehavior: 'none' }}>
-      <TabSlot style={styles.slot} />
-      {/* This list only declares the routes. The visible tabs scroll with each route's list. */}
-      <TabList style={styles.hidden}>
-        {TABS.map(({ name, subpath }) => (
-          <TabTrigger key={name} name={name} href={`/projects/${projectId}${subpath}`} />
-        ))}
-      </TabList>
-    </Tabs>
-  );
-}
+import { PROJECT_TABS } from './ProjectTabNavigator';
 
 function ProjectTab({ name }: { name: string }): ReactNode {
   const styles = useStyles();
@@ -72,7 +52,7 @@ export function ProjectTabBar(): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label="Project sections" style={styles.bar}>
-      {TABS.map(({ name }) => (
+      {PROJECT_TABS.map(({ name }) => (
         <ProjectTab key={name} name={name} />
       ))}
     </View>
@@ -80,8 +60,6 @@ export function ProjectTabBar(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  slot: { flexBasis: 0 },
-  hidden: { display: 'none' },
   bar: {
     flexDirection: 'row',
     borderBottomWidth: StyleSheet.hairlineWidth,

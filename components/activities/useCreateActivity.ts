@@ -1,0 +1,12 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { type Action, useAction } from '@/hooks/useAction';
+import { ensureActivity } from '@/services/activities';
+
+/** `onCreated` also receives the id of an existing activity with the same name. */
+export function useCreateActivity(onCreated: (activityId: string) => void): Action<[name: string]> {
+  const services = useServices();
+  return useAction('Couldn’t add the activity', async (name: string) => {
+    const activity = await ensureActivity(services, name);
+    onCreated(activity.id);
+  });
+}
