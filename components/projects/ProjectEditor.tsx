@@ -13,7 +13,7 @@ interface ProjectFormData {
   allProjects: Project[];
 }
 
-async function loadFormData(
+async function loadProjectFormData(
   reader: SqlReader,
   projectId?: string,
 ): Promise<ProjectFormData | null> {
@@ -24,7 +24,7 @@ async function loadFormData(
 
 /** Edits the project with `projectId`, or a new one. */
 export function ProjectEditor({ projectId }: { projectId?: string }): ReactNode {
-  const query = useQuery(loadFormData, projectId);
+  const query = useQuery(loadProjectFormData, projectId);
   const title = projectId ? 'Edit project' : 'New project';
   return (
     <FormLoader title={title} query={query}>

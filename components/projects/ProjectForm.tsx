@@ -48,7 +48,10 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
   });
   const { isDirty } = useFormState({ control });
   const { field: colorField } = useController({ control, name: 'color' });
-  const [name, currency] = useWatch({ control, name: ['name', 'currency'] });
+  const [name, currency, defaultRateText] = useWatch({
+    control,
+    name: ['name', 'currency', 'defaultHourlyRate'],
+  });
   const { currencySymbol } = createNumberFormatter(languageTag, currency);
 
   function submitForm({ appliesRate = false } = {}): void {
@@ -96,7 +99,7 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
         name="hourlyRate"
         label="Hourly rate"
         prefix={currencySymbol}
-        placeholder="Your default rate"
+        placeholder={`${defaultRateText || '0'} (your default)`}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('monthlyBudgetHours')}

@@ -27,7 +27,7 @@ function RecurringNotice({ usage }: { usage: ProjectUsage }): ReactNode {
     <Notice
       tone="accent"
       icon="repeat"
-      message="From now on the other projects split its recurring expenses. Any that it doesn’t share stop."
+      message="Its own recurring transactions stop. Shared ones are split between the other projects."
     />
   );
 }
@@ -50,7 +50,7 @@ export function useProjectActions(onDeleted?: () => void): ProjectActions {
     const choice = await showDialog({
       title: `Archive ${project.name}?`,
       message:
-        'It leaves the Dashboard and the pickers, and still counts in your totals. You can restore it at any time.',
+        'It leaves the Dashboard and takes no new records, but still counts in your totals. You can restore it at any time.',
       details: (
         <>
           {trackerName && (

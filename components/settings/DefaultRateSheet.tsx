@@ -36,6 +36,7 @@ function DefaultRateForm({ onSubmit }: { onSubmit: (rateMinor: number) => void }
         name="rate"
         label="Default hourly rate"
         hint="What an hour of your time is worth. It turns tracked time into cost in every project without a rate of its own."
+        autoFocus
         onSubmitEditing={submitForm}
       />
       <Button label="Save rate" onPress={submitForm} />

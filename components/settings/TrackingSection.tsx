@@ -42,7 +42,7 @@ export function TrackingSection(): ReactNode {
         <ListRow
           label="Activities"
           leading={<IconTile icon="shapes-outline" />}
-          onPress={() => router.push('/settings/activities')}
+          onPress={() => router.navigate('/settings/activities')}
         />
       </RowGroup>
       <OptionSheet

@@ -12,7 +12,7 @@ test('the first project', async ({ app, capture }) => {
   await capture('discard-dialog-open');
   await app.pressButton('Keep editing');
   await app.pressButton('Save project');
-  await capture('project-form-failed');
+  await capture('project-form-failed-save');
 });
 
 for (const [scenario, cardName] of [

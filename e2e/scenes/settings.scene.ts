@@ -7,6 +7,9 @@ test('settings', async ({ app, capture }) => {
   await capture('settings-bottom');
   await app.pressButton(/^Default hourly rate, /);
   await capture('default-rate-open');
+  await app.fillField('Default hourly rate', '1.234');
+  await app.pressButton('Save rate');
+  await capture('default-rate-invalid');
   await app.closeSheet();
   await app.pressButton(/^Currency, /);
   await capture('currency-list');
@@ -39,9 +42,11 @@ test('the first activity', async ({ app, capture }) => {
 
 test('other states', async ({ app, capture }) => {
   await app.open('/settings/activities?scenario=extreme');
+  await app.getControl('heading', 'Active').waitFor();
   await capture('activities-extreme');
   await app.open('/settings/activities?storage=unreadable');
-  await capture('activities-error');
+  await app.getControl('button', 'Try again').waitFor();
+  await capture('activities-load-error');
   await app.open('/unknown');
   await capture('not-found-open');
 });

@@ -69,6 +69,14 @@ describe('a new project', () => {
     expect(screen.queryByLabelText('Default hourly rate')).toBeNull();
   });
 
+  test('shows the typed default rate as the placeholder of its own rate', async () => {
+    await renderApp({ url: '/project' });
+
+    await fillField('Default hourly rate', '50');
+
+    expect(screen.getByLabelText('Hourly rate')).toHaveProp('placeholder', '50 (your default)');
+  });
+
   test('requires a name', async () => {
     await renderApp({ url: '/project' });
 
@@ -180,7 +188,7 @@ test('the archive dialog says that recurring expenses are re-split', async () =>
 
   await pressButton('Archive project');
 
-  expect(screen.getByText(/the other projects split its recurring expenses/)).toBeOnTheScreen();
+  expect(screen.getByText(/Shared ones are split between the other projects/)).toBeOnTheScreen();
 });
 
 test('the form of an unknown project says that it is not found', async () => {
