@@ -27,10 +27,10 @@ test('a Toggl file becomes projects and entries that survive a reload', async ({
   await expect(app.getText('Café mock-ups')).toBeVisible();
 });
 
-test('Undo returns the app to its empty state', async ({ app }) => {
+test('Undo after a double tap on Import returns the app to its empty state', async ({ app }) => {
   await app.open('/import-time');
   await chooseCsvFile(app, 'hours.csv', readCsvFixture('spreadsheet.csv'));
-  await app.pressButton('Import 2 entries');
+  await app.getControl('button', 'Import 2 entries').dblclick({ delay: 100 });
 
   await app.pressButton('Undo import');
   await expect(app.getText('Import undone')).toBeVisible();

@@ -18,7 +18,7 @@ import { type CsvTable, readCsvTable } from '@/services/csv/readCsvTable';
 import { playHaptic } from '@/utils/feedback/haptics';
 import { showToast } from '@/utils/feedback/toasts';
 
-import { describeFileError } from './describeFileError';
+import { type FileError, reportFileError } from './reportFileError';
 import { reportFailure, useAction } from './useAction';
 
 export interface PreviewStep {
@@ -36,11 +36,7 @@ export interface ResultStep {
   result: ImportResult;
 }
 
-type ImportStep =
-  | { name: 'start' }
-  | { name: 'refused'; fileName: string; cause: string }
-  | PreviewStep
-  | ResultStep;
+type ImportStep = { name: 'start'; fileError: FileError | null } | PreviewStep | ResultStep;
 
 export interface ImportTask {
   kind: 'check' | 'import' | 'undo';
@@ -49,7 +45,7 @@ export interface ImportTask {
 
 interface ImportFlow {
   step: ImportStep;
-  /** The work in progress. `step` changes only when it has finished. */
+  /** The task in progress. `step` changes only when it has finished. */
   task: ImportTask | null;
   chooseFile: () => Promise<void>;
   changeOptions: (options: ImportOptions) => void;
@@ -57,7 +53,9 @@ interface ImportFlow {
   revertImport: (result: ImportResult) => Promise<void>;
 }
 
-/** The part of checking a new file that reading it takes. */
+const START_STEP: ImportStep = { name: 'start', fileError: null };
+
+/** The fraction of a check's progress that is assigned to reading the file. */
 const READ_FRACTION = 0.25;
 
 function detectOptions(table: CsvTable): ImportOptions {
@@ -66,14 +64,14 @@ function detectOptions(table: CsvTable): ImportOptions {
 
 export function useImportFlow(): ImportFlow {
   const services = useServices();
-  const [step, setStep] = useState<ImportStep>({ name: 'start' });
+  const [step, setStep] = useState<ImportStep>(START_STEP);
   const [task, setTask] = useState<ImportTask | null>(null);
   const latestTaskIdRef = useRef(0);
 
-  /** Shows the progress of `work`, then the step that it returns. A newer task supersedes it. */
+  /** Shows the progress of `operation`, then the step that it returns. A newer task supersedes it. */
   async function runTask(
     kind: ImportTask['kind'],
-    work: (onProgress: ProgressListener) => Promise<ImportStep>,
+    operation: (onProgress: ProgressListener) => Promise<ImportStep>,
   ): Promise<void> {
     latestTaskIdRef.current += 1;
     const taskId = latestTaskIdRef.current;
@@ -81,7 +79,7 @@ export function useImportFlow(): ImportFlow {
       if (taskId === latestTaskIdRef.current) setTask(nextTask);
     };
     updateTask({ kind, fraction: 0 });
-    await work((fraction) => updateTask({ kind, fraction }))
+    await operation((fraction) => updateTask({ kind, fraction }))
       .then((nextStep) => {
         if (taskId === latestTaskIdRef.current) setStep(nextStep);
       })
@@ -105,11 +103,7 @@ export function useImportFlow(): ImportFlow {
       readCsvTable(file, scaleProgress(onProgress, 0, READ_FRACTION)).then(
         (table) =>
           loadPreview(table, detectOptions(table), scaleProgress(onProgress, READ_FRACTION, 1)),
-        (error: unknown) => {
-          const cause = describeFileError(error);
-          AccessibilityInfo.announceForAccessibility(cause);
-          return { name: 'refused', fileName: file.name, cause };
-        },
+        (error: unknown) => ({ name: 'start', fileError: reportFileError(file.name, error) }),
       ),
     );
   });
@@ -145,7 +139,7 @@ export function useImportFlow(): ImportFlow {
     runTask('undo', async (onProgress) => {
       await undoImport(services, result, onProgress);
       showToast('Import undone');
-      return { name: 'start' };
+      return START_STEP;
     }),
   );
 

@@ -7,52 +7,49 @@ import { restoreBackup } from '@/services/restoreBackup';
 import { playHaptic } from '@/utils/feedback/haptics';
 import { dismissToasts } from '@/utils/feedback/toasts';
 
-import { describeFileError } from './describeFileError';
+import { type FileError, reportFileError } from './reportFileError';
 import { useAction } from './useAction';
 
-type RestoreState =
-  | { step: 'start' }
-  | { step: 'checking' | 'restoring'; fraction: number }
-  | { step: 'refused'; fileName: string; cause: string }
-  | { step: 'preview' | 'restored'; plan: RestorePlan };
+type RestoreStep =
+  | { name: 'start'; fileError: FileError | null }
+  | { name: 'checking' | 'restoring'; fraction: number }
+  | { name: 'preview' | 'result'; plan: RestorePlan };
 
 interface RestoreFlow {
-  state: RestoreState;
+  step: RestoreStep;
   chooseFile: () => Promise<void>;
   applyPlan: (plan: RestorePlan) => Promise<void>;
 }
 
 export function useRestoreFlow(): RestoreFlow {
   const services = useServices();
-  const [state, setState] = useState<RestoreState>({ step: 'start' });
+  const [step, setStep] = useState<RestoreStep>({ name: 'start', fileError: null });
 
   const chooseAction = useAction('Couldn’t open the file', async () => {
     const file = await services.fileTransfer.pickFile();
     if (file === null) return;
-    const reportProgress = (fraction: number): void => setState({ step: 'checking', fraction });
+    const reportProgress = (fraction: number): void => setStep({ name: 'checking', fraction });
     reportProgress(0);
     try {
-      setState({ step: 'preview', plan: await prepareRestore(services, file, reportProgress) });
+      setStep({ name: 'preview', plan: await prepareRestore(services, file, reportProgress) });
     } catch (error) {
-      const cause = describeFileError(error);
-      AccessibilityInfo.announceForAccessibility(cause);
-      setState({ step: 'refused', fileName: file.name, cause });
+      setStep({ name: 'start', fileError: reportFileError(file.name, error) });
     }
   });
 
   const applyAction = useAction('Couldn’t restore the backup', async (plan: RestorePlan) => {
     // A pending Undo would write a replaced record into the restored data.
     dismissToasts();
-    const reportProgress = (fraction: number): void => setState({ step: 'restoring', fraction });
+    const reportProgress = (fraction: number): void => setStep({ name: 'restoring', fraction });
     reportProgress(0);
     await restoreBackup(services, plan, reportProgress).catch((error: unknown) => {
-      setState({ step: 'preview', plan });
+      setStep({ name: 'preview', plan });
       throw error;
     });
     playHaptic('success');
     AccessibilityInfo.announceForAccessibility('Backup restored');
-    setState({ step: 'restored', plan });
+    setStep({ name: 'result', plan });
   });
 
-  return { state, chooseFile: chooseAction.run, applyPlan: applyAction.run };
+  return { step, chooseFile: chooseAction.run, applyPlan: applyAction.run };
 }

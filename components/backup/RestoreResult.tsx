@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { Button } from '@/components/common/Button';
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { EmptyState } from '@/components/common/EmptyState';
-import { IconTile } from '@/components/common/IconTile';
-import { TRANSITION_MS } from '@/constants/theme';
+import { SuccessIcon } from '@/components/transfer/SuccessIcon';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { Records } from '@/domain/records';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -30,19 +31,19 @@ export function RestoreResult({ records, onDone }: RestoreResultProps): ReactNod
       contentContainerStyle={styles.content}
     >
       <EmptyState
-        illustration={
-          <Animated.View entering={ZoomIn.duration(TRANSITION_MS)}>
-            <IconTile icon="checkmark" tone="positive" size={64} />
-          </Animated.View>
-        }
+        illustration={<SuccessIcon />}
         title="Backup restored"
         message={`${projects}, ${entries}, ${transactions} and ${releases} are back.`}
-        action={{ label: 'Go to Dashboard', onPress: onDone }}
-      />
+      >
+        <DoubleTapGuard>
+          <Button label="Go to Dashboard" onPress={onDone} style={styles.button} />
+        </DoubleTapGuard>
+      </EmptyState>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  button: { marginTop: SPACING.md },
 });

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormLayout } from '@/components/form/FormLayout';
 import { BlockingProgress } from '@/components/transfer/BlockingProgress';
-import { ProgressCard } from '@/components/transfer/ProgressCard';
+import { FileChoiceStep } from '@/components/transfer/FileChoiceStep';
 import { useRestoreFlow } from '@/hooks/useRestoreFlow';
 
 import { RestoreButtons } from './RestoreButtons';
@@ -19,48 +17,25 @@ const TITLE = 'Restore a backup';
  * storage error screen.
  */
 export function RestoreSteps({ onDone }: { onDone: () => void }): ReactNode {
-  const { state, chooseFile, applyPlan } = useRestoreFlow();
+  const { step, chooseFile, applyPlan } = useRestoreFlow();
 
-  switch (state.step) {
+  switch (step.name) {
     case 'start':
     case 'checking':
       return (
-        <FormLayout
+        <FileChoiceStep
           title={TITLE}
-          footer={
-            state.step === 'checking' ? (
-              <ProgressCard label="Checking the backup" fraction={state.fraction} />
-            ) : (
-              <Button label="Choose a file" icon="folder-open-outline" onPress={chooseFile} />
-            )
-          }
+          errorTitle="Can’t restore this file"
+          fileError={step.name === 'start' ? step.fileError : null}
+          checkFraction={step.name === 'start' ? null : step.fraction}
+          onChooseFile={chooseFile}
         >
           <EmptyState
             icon="refresh-outline"
             title="Bring your data back"
             message="Choose a file made with “Export all data”, on this device or another. You’ll see what it holds before anything changes."
           />
-        </FormLayout>
-      );
-    case 'refused':
-      return (
-        <FormLayout
-          title={TITLE}
-          footer={
-            <Button label="Choose another file" icon="folder-open-outline" onPress={chooseFile} />
-          }
-        >
-          <EmptyState
-            icon="alert-circle-outline"
-            tone="negative"
-            title="Can’t restore this file"
-            message={`${state.cause} Nothing has been changed.`}
-          >
-            <AppText variant="caption" isCentered>
-              {state.fileName}
-            </AppText>
-          </EmptyState>
-        </FormLayout>
+        </FileChoiceStep>
       );
     case 'preview':
       return (
@@ -68,12 +43,12 @@ export function RestoreSteps({ onDone }: { onDone: () => void }): ReactNode {
           title={TITLE}
           footer={
             <RestoreButtons
-              currentData={state.plan.currentData}
-              onRestore={() => applyPlan(state.plan)}
+              currentData={step.plan.currentData}
+              onRestore={() => applyPlan(step.plan)}
             />
           }
         >
-          <RestorePreview plan={state.plan} />
+          <RestorePreview plan={step.plan} />
         </FormLayout>
       );
     case 'restoring':
@@ -82,10 +57,10 @@ export function RestoreSteps({ onDone }: { onDone: () => void }): ReactNode {
           icon="refresh-outline"
           title="Restoring your data"
           label="Restoring"
-          fraction={state.fraction}
+          fraction={step.fraction}
         />
       );
-    case 'restored':
-      return <RestoreResult records={state.plan.backup.records} onDone={onDone} />;
+    case 'result':
+      return <RestoreResult records={step.plan.backup.records} onDone={onDone} />;
   }
 }

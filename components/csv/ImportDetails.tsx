@@ -28,7 +28,7 @@ export function ImportDetails({ preview }: { preview: ImportPreview }): ReactNod
           label="Rejected rows"
           icon="alert-circle-outline"
           tone="negative"
-          explanation="These rows aren’t imported. To include them, correct these lines and import the corrected file instead."
+          explanation="These rows aren’t imported. To include them, correct these lines and import the file again."
           items={rejectedRows}
           describeItem={describeExcludedRow}
         />
@@ -74,7 +74,7 @@ export function ImportDetails({ preview }: { preview: ImportPreview }): ReactNod
           label="Duplicates"
           icon="copy-outline"
           tone="neutral"
-          explanation="These rows aren’t imported. You already have entries with the same project, activity, start and end."
+          explanation="These rows aren’t imported, because you already have them as entries."
           items={duplicates}
           describeItem={(entry) => {
             const { names, times } = describeEntry(entry);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { IconTile } from '@/components/common/IconTile';
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { FormLayout } from '@/components/form/FormLayout';
-import { SPACING, TRANSITION_MS } from '@/constants/theme';
+import { SuccessIcon } from '@/components/transfer/SuccessIcon';
+import { SPACING } from '@/constants/theme';
 import { useFormHost } from '@/contexts/FormHostContext';
 import type { ResultStep } from '@/hooks/useImportFlow';
 
@@ -24,7 +24,7 @@ export function ImportResultStep({ step, onUndo }: ImportResultStepProps): React
     <FormLayout
       title="Import time entries"
       footer={
-        <>
+        <DoubleTapGuard>
           <Button
             label="Undo import"
             variant="secondary"
@@ -32,18 +32,16 @@ export function ImportResultStep({ step, onUndo }: ImportResultStepProps): React
             onPress={onUndo}
           />
           <Button label="Done" onPress={closeForm} />
-        </>
+        </DoubleTapGuard>
       }
     >
       <View style={styles.heading}>
-        <Animated.View entering={ZoomIn.duration(TRANSITION_MS)}>
-          <IconTile icon="checkmark" tone="positive" size={64} />
-        </Animated.View>
+        <SuccessIcon />
         <AppText role="heading" variant="title" isCentered>
           Import complete
         </AppText>
       </View>
-      <ImportTotalsCard caption="Added to your log" totals={step.result.totals} />
+      <ImportTotalsCard caption="Added to your time log" totals={step.result.totals} />
       <ImportDetails preview={step.preview} />
     </FormLayout>
   );

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ModalHost } from '@/components/form/ModalHost';
 import { BlockingProgress } from '@/components/transfer/BlockingProgress';
+import { FileChoiceStep } from '@/components/transfer/FileChoiceStep';
 import { useImportFlow } from '@/hooks/useImportFlow';
 
+import { ImportIntroduction } from './ImportIntroduction';
 import { ImportPreviewStep } from './ImportPreviewStep';
 import { ImportResultStep } from './ImportResultStep';
-import { ImportStartStep } from './ImportStartStep';
 
 const WRITE_TASK_PROPS = {
   import: { icon: 'download-outline', title: 'Importing your entries', label: 'Importing' },
@@ -21,9 +22,17 @@ function ImportSteps(): ReactNode {
   }
   switch (step.name) {
     case 'start':
-      return <ImportStartStep refusal={null} task={task} onChooseFile={chooseFile} />;
-    case 'refused':
-      return <ImportStartStep refusal={step} task={task} onChooseFile={chooseFile} />;
+      return (
+        <FileChoiceStep
+          title="Import time entries"
+          errorTitle="Can’t import this file"
+          fileError={step.fileError}
+          checkFraction={task?.fraction ?? null}
+          onChooseFile={chooseFile}
+        >
+          <ImportIntroduction />
+        </FileChoiceStep>
+      );
     case 'preview':
       return (
         <ImportPreviewStep

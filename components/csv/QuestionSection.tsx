@@ -19,7 +19,7 @@ interface QuestionSectionProps {
   onAnswer: (answer: Partial<ImportOptions>) => void;
 }
 
-/** Takes the place of the preview until the user has made a decision that the file leaves open. */
+/** Replaces the preview until the user has set an option that cannot be detected from the file. */
 export function QuestionSection({ question, onAnswer }: QuestionSectionProps): ReactNode {
   return (
     <>

@@ -2,7 +2,7 @@ import type { Option } from '@/components/common/OptionList';
 import { getExcerpt } from '@/domain/csv/cellText';
 import type { ImportField } from '@/domain/csv/columnMapping';
 import type { DateOrder } from '@/domain/csv/dateCell';
-import type { DurationUnit } from '@/domain/csv/durationCell';
+import type { DurationUnit } from '@/domain/durationText';
 import type { CsvTable } from '@/services/csv/readCsvTable';
 
 const EXAMPLE_ROW_COUNT = 50;

@@ -1,33 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { chooseBackupFile, exportBackupFile } from '../support/backupActions';
 import { test } from '../support/sceneFixtures';
+import { suspendStatement } from '../support/suspendStatement';
 
 const FIXTURE_FILE = {
   name: 'worthwhile-backup-2027-01-21.json',
   buffer: readFileSync(join(__dirname, '../../test/fixtures/version1/backup.json')),
 };
-
-/**
- * Freezes a progress state: withholds the next statement that contains `sql` from the SQLite
- * worker. Returns the function that sends it.
- */
-async function suspendStatement(page: Page, sql: string) {
-  const suspension = await page.evaluateHandle((fragment) => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      if (!JSON.stringify(message).includes(fragment)) return postMessage.call(this, message);
-      Worker.prototype.postMessage = postMessage;
-      void promise.then(() => this.postMessage(message));
-    };
-    return { resolve };
-  }, sql);
-  return () => suspension.evaluate(({ resolve }) => resolve());
-}
 
 test('export, restore and erase', async ({ app, page, capture }) => {
   await app.open('/?scenario=sample');

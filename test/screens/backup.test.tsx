@@ -4,21 +4,19 @@ import { listProjects } from '@/database/projects';
 
 import { buildCompleteRecords, buildDeepWorkOptions } from '../backup/backupFiles';
 import { relaunchApp, renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, runTimers } from '../userActions';
-
-/** Longer than the yields between batches and than a toast's exit animation. */
-const SETTLE_MS = 1000;
+import { runShortTimers } from '../timedActions';
+import { fillField, openTab, pressButton } from '../userActions';
 
 async function exportAllData() {
   await pressButton('Export all data');
-  await runTimers(SETTLE_MS);
+  await runShortTimers();
 }
 
 async function eraseAllData() {
   await pressButton('Erase all data');
   await fillField('Type “erase” to confirm', 'erase');
   await pressButton('Erase everything');
-  await runTimers(SETTLE_MS);
+  await runShortTimers();
 }
 
 describe('export', () => {

@@ -6,6 +6,7 @@ import { buildProject } from '../builders';
 import { importText, listStoredEntries, readCsvFixture } from '../csvImport';
 import { createPickedFile } from '../fakes/FakeFileTransfer';
 import { renderApp } from '../renderApp';
+import { pressGuardedButton } from '../timedActions';
 import { fillField, pressButton, selectOption } from '../userActions';
 
 const TOGGL_FILE = readCsvFixture('toggl-classic.csv');
@@ -133,10 +134,17 @@ test('a failed import shows the toast and keeps the choices', async () => {
   expect(screen.getByRole('button', { name: 'Date order, Day first' })).toBeOnTheScreen();
 });
 
+test('the second tap of a double tap on Import does not close the result', async () => {
+  await openFile(TOGGL_FILE);
+  await pressButton('Import 3 entries');
+  await pressButton('Done');
+  expect(screen.getByRole('button', { name: 'Undo import' })).toBeOnTheScreen();
+});
+
 test('Undo removes the entries and their new projects', async () => {
   const context = await openFile(TOGGL_FILE);
   await pressButton('Import 3 entries');
-  await pressButton('Undo import');
+  await pressGuardedButton('Undo import');
   expect(screen.getByText('Import undone')).toBeOnTheScreen();
   expect(await context.database.read(listProjects)).toEqual([]);
 });
@@ -145,7 +153,7 @@ test('a failed Undo shows the toast and can be repeated', async () => {
   const context = await openFile(TOGGL_FILE);
   await pressButton('Import 3 entries');
   context.databaseDriver.failWrites();
-  await pressButton('Undo import');
+  await pressGuardedButton('Undo import');
   expect(screen.getByText('Couldn’t undo the import')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Undo import' })).toBeEnabled();
 });

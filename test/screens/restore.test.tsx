@@ -11,10 +11,8 @@ import {
 import { buildProject } from '../builders';
 import { createPickedFile } from '../fakes/FakeFileTransfer';
 import { renderApp } from '../renderApp';
-import { fillField, openTab, pressButton, runTimers } from '../userActions';
-
-/** Longer than the yields between batches and than a toast's exit animation. */
-const SETTLE_MS = 1000;
+import { pressGuardedButton, runShortTimers } from '../timedActions';
+import { fillField, openTab, pressButton } from '../userActions';
 
 const createValidFile = () => createBackupFile(buildBackup(buildCompleteRecords('Restored')));
 const createPendingPromise = () => new Promise(() => undefined);
@@ -35,7 +33,7 @@ async function openPreview(
 async function confirmReplacement() {
   await pressButton('Replace all data');
   await pressButton('Replace and restore');
-  await runTimers(SETTLE_MS);
+  await runShortTimers();
 }
 
 async function listProjectNames({ database }) {
@@ -49,7 +47,7 @@ test('a fresh install restores from the Dashboard without a confirmation', async
   await chooseFile(context);
 
   await pressButton('Restore backup');
-  await pressButton('Go to Dashboard');
+  await pressGuardedButton('Go to Dashboard');
 
   expect(screen.getByRole('button', { name: /^Restored/ })).toBeOnTheScreen();
 });
@@ -65,10 +63,10 @@ test('progress is shown while the file is checked', async () => {
 
   await chooseFile(context, { ...createValidFile(), readBytes: createPendingPromise });
 
-  expect(screen.getByRole('progressbar', { name: 'Checking the backup' })).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Checking the file' })).toBeOnTheScreen();
 });
 
-test('a refused file shows the cause', async () => {
+test('a rejected file shows the cause', async () => {
   await chooseFile(await renderApp({ url: '/restore' }), createPickedFile('notes.txt', 'Hello'));
 
   expect(screen.getByText(/^This file isn’t a Worthwhile backup/)).toBeOnTheScreen();
@@ -82,10 +80,10 @@ test('an unreadable file gets advice in place of the technical error', async () 
   expect(screen.getByText(/^This file couldn’t be read/)).toBeOnTheScreen();
 });
 
-test('another file can be chosen after a refusal', async () => {
+test('another file can be chosen after a rejection', async () => {
   const context = await renderApp({ url: '/restore' });
   await chooseFile(context, createPickedFile('notes.txt', 'Hello'));
-  await runTimers(SETTLE_MS);
+  await runShortTimers();
 
   await chooseFile(context);
 
@@ -108,7 +106,7 @@ test('the preview offers to export the current data first', async () => {
   const { fileTransfer } = await openPreview();
 
   await pressButton('Export current data first');
-  await runTimers(SETTLE_MS);
+  await runShortTimers();
 
   expect(fileTransfer.sharedFiles[0].content).toContain('"name":"Current"');
 });
@@ -142,6 +140,16 @@ test('the result states what was restored', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the second tap of a double tap does not close the result', async () => {
+  await openPreview();
+
+  await pressButton('Replace all data');
+  await pressButton('Replace and restore');
+  await pressButton('Go to Dashboard');
+
+  expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+});
+
 test('a failed write shows the toast and keeps the preview for another attempt', async () => {
   const context = await openPreview();
   context.databaseDriver.failWrites();
@@ -163,14 +171,14 @@ describe('from Settings', () => {
     await pressButton('Restore a backup');
     await chooseFile(context);
     await confirmReplacement();
-    await pressButton('Go to Dashboard');
+    await pressGuardedButton('Go to Dashboard');
   }
 
   test('restoring resets the filters of the tabs', async () => {
     const context = await openTimeTab();
     await pressButton('Search');
     await fillField('Search entries', 'no such note');
-    await runTimers(SETTLE_MS);
+    await runShortTimers();
     expect(screen.queryByText('Launch post')).toBeNull();
 
     await restoreFromSettings(context);

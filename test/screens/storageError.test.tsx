@@ -5,6 +5,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildBackup, buildCompleteRecords, createBackupFile } from '../backup/backupFiles';
 import { renderApp } from '../renderApp';
 import { createTemporaryPath } from '../temporaryFiles';
+import { pressGuardedButton } from '../timedActions';
 import { fillField, pressButton } from '../userActions';
 
 const CORRUPT_CONTENT = 'This is not a SQLite file.'.repeat(100);
@@ -61,7 +62,7 @@ test('restoring a backup replaces a corrupt file', async () => {
 
   await openRestoreConfirmation();
   await pressButton('Replace and restore');
-  await pressButton('Go to Dashboard');
+  await pressGuardedButton('Go to Dashboard');
 
   expect(screen.getByRole('button', { name: /^Restored/ })).toBeOnTheScreen();
 });
