@@ -2,7 +2,6 @@ import { findLiveTracker } from '@/database/liveTracker';
 import { countStoredRecords } from '@/database/records';
 import type { Backup } from '@/domain/backup';
 import type { RecordCounts } from '@/domain/recordKinds';
-import type { SqlReader } from '@/types/database';
 import type { PickedFile } from '@/types/fileTransfer';
 import { logError } from '@/utils/logError';
 
@@ -22,9 +21,11 @@ export interface RestorePlan {
   currentData: CurrentData | null;
 }
 
-async function loadCurrentData(reader: SqlReader): Promise<CurrentData> {
-  const counts = await countStoredRecords(reader);
-  const tracker = await findLiveTracker(reader);
+async function loadCurrentData({ database }: ServiceContext): Promise<CurrentData> {
+  // A launch can fail for a transient cause, or before it opens an intact database.
+  await database.open();
+  const counts = await database.read(countStoredRecords);
+  const tracker = await database.read(findLiveTracker);
   return { counts, trackerKind: tracker?.kind ?? null };
 }
 
@@ -35,7 +36,7 @@ export async function prepareRestore(
   onProgress?: ProgressListener,
 ): Promise<RestorePlan> {
   const backup = await readBackup(file, onProgress);
-  const currentData = await context.database.read(loadCurrentData).catch((error: unknown) => {
+  const currentData = await loadCurrentData(context).catch((error: unknown) => {
     logError(error);
     return null;
   });
