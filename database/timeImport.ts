@@ -1,20 +1,42 @@
+import { getDayRange, getRangeBounds } from '@/domain/dateRange';
 import type { TimeEntry } from '@/domain/timeEntry';
 import type { SqlReader, SqlWriter } from '@/types/database';
 
-/** The fields that make an imported row a duplicate. */
-export type EntryIdentity = Pick<TimeEntry, 'projectId' | 'activityId' | 'startMs' | 'endMs'>;
+export interface StoredEntry extends Pick<
+  TimeEntry,
+  'id' | 'activityId' | 'startMs' | 'endMs' | 'note'
+> {
+  projectName: string;
+}
+
+/** `condition` relates `entry` to `bound.value`, which is each element of `bounds` in turn. */
+function selectEntries(
+  reader: SqlReader,
+  bounds: unknown[],
+  condition: string,
+): Promise<StoredEntry[]> {
+  return reader.getAll(
+    `SELECT entry.id, project.name AS projectName, entry.activity_id AS activityId,
+       entry.start_ms AS startMs, entry.end_ms AS endMs, entry.note
+     FROM json_each(?) AS bound
+     CROSS JOIN completed_time_entries AS entry ON ${condition}
+     CROSS JOIN projects AS project ON project.id = entry.project_id`,
+    [JSON.stringify(bounds)],
+  );
+}
 
 export function listEntriesStartingAt(
   reader: SqlReader,
   startsMs: number[],
-): Promise<(Omit<EntryIdentity, 'projectId'> & { projectName: string })[]> {
-  return reader.getAll(
-    `SELECT project.name AS projectName, entry.activity_id AS activityId,
-       entry.start_ms AS startMs, entry.end_ms AS endMs
-     FROM completed_time_entries AS entry
-     JOIN projects AS project ON project.id = entry.project_id
-     WHERE entry.start_ms IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(startsMs)],
+): Promise<StoredEntry[]> {
+  return selectEntries(reader, [...new Set(startsMs)], 'entry.start_ms = bound.value');
+}
+
+export function listEntriesStartingOn(reader: SqlReader, dates: string[]): Promise<StoredEntry[]> {
+  return selectEntries(
+    reader,
+    [...new Set(dates)].map(getDayRange).map(getRangeBounds),
+    "entry.start_ms >= bound.value ->> 'startMs' AND entry.start_ms < bound.value ->> 'endMs'",
   );
 }
 

@@ -1,6 +1,12 @@
 import { setTimeZone } from '@/test/clock';
 
-import { getRelativeRange, getWeekRange, listBuckets, selectBucketUnit } from './dateRange';
+import {
+  getRangeBounds,
+  getRelativeRange,
+  getWeekRange,
+  listBuckets,
+  selectBucketUnit,
+} from './dateRange';
 
 test.each([
   ['7days', '2027-01-15', '2027-01-21'],
@@ -71,4 +77,13 @@ test('listBuckets includes a day that has no midnight', () => {
     '2026-09-06',
     '2026-09-07',
   ]);
+});
+
+test('getRangeBounds spans 25 hours on the day the clocks go back', () => {
+  setTimeZone('Europe/Berlin');
+
+  expect(getRangeBounds({ startDate: '2026-10-25', endDate: '2026-10-25' })).toEqual({
+    startMs: Date.parse('2026-10-25T00:00+02:00'),
+    endMs: Date.parse('2026-10-26T00:00+01:00'),
+  });
 });

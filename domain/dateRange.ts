@@ -19,6 +19,18 @@ export type BucketUnit = 'day' | 'week' | 'month';
 const MAX_DAY_BUCKET_COUNT = 31;
 const MAX_WEEK_BUCKET_COUNT = 26;
 
+/** Returns the instants that bound the local days of `range`. `endMs` is exclusive. */
+export function getRangeBounds(range: DateRange): { startMs: number; endMs: number } {
+  return {
+    startMs: getDayStart(range.startDate).getTime(),
+    endMs: getDayStart(range.endDate, 1).getTime(),
+  };
+}
+
+export function getDayRange(date: string): DateRange {
+  return { startDate: date, endDate: date };
+}
+
 function getMonthRange(date: string, monthsAgo: number): DateRange {
   const day = getDayStart(date);
   const monthIndex = day.getMonth() - monthsAgo;

@@ -22,7 +22,7 @@ const HEADER_SYNONYMS = {
     ...['durationhours', 'durationminutes', 'durationseconds', 'minutes', 'mins', 'seconds'],
     ...['dauer', 'stunden', 'durée', 'heures', 'duración', 'horas'],
   ],
-  paused: ['paused', 'pausedtime'],
+  paused: ['paused', 'pausedtime', 'pause', 'break', 'breaks'],
   type: ['type', 'entrytype'],
 };
 

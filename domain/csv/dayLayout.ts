@@ -1,10 +1,11 @@
 import { getDayStart } from '../calendarDate';
+import { getDayRange, getRangeBounds } from '../dateRange';
 import { ValidationError } from '../validation';
 import { createDraft, type EntryDraft, type UntimedDraft } from './entryDraft';
 
 const FIRST_START_HOUR = 9;
 
-interface Day {
+interface DayLayout {
   lengthMs: number;
   preferredStartMs: number;
   endMs: number;
@@ -16,14 +17,14 @@ interface Day {
 export interface DaySlot {
   line: number;
   draft: UntimedDraft;
-  day: Day;
+  day: DayLayout;
   offsetMs: number;
 }
 
-function createDay(date: string): Day {
-  const endMs = getDayStart(date, 1).getTime();
+function createDayLayout(date: string): DayLayout {
+  const { startMs, endMs } = getRangeBounds(getDayRange(date));
   return {
-    lengthMs: endMs - getDayStart(date).getTime(),
+    lengthMs: endMs - startMs,
     preferredStartMs: getDayStart(date).setHours(FIRST_START_HOUR),
     endMs,
     totalMs: 0,
@@ -32,9 +33,9 @@ function createDay(date: string): Day {
 
 /** Returns a function that puts a row after the earlier rows of its date, or throws if it is full. */
 export function createSlotAllocator(): (draft: UntimedDraft) => DaySlot {
-  const daysByDate = new Map<string, Day>();
+  const daysByDate = new Map<string, DayLayout>();
   return function allocateSlot(draft) {
-    const day = daysByDate.get(draft.date) ?? createDay(draft.date);
+    const day = daysByDate.get(draft.date) ?? createDayLayout(draft.date);
     daysByDate.set(draft.date, day);
     const offsetMs = day.totalMs;
     if (offsetMs + draft.spanMs > day.lengthMs) {
@@ -51,5 +52,6 @@ export function createSlotAllocator(): (draft: UntimedDraft) => DaySlot {
  */
 export function resolveSlot({ draft, day, offsetMs }: DaySlot): EntryDraft {
   const startMs = Math.min(day.preferredStartMs, day.endMs - day.totalMs) + offsetMs;
-  return createDraft(draft, { startMs, endMs: startMs + draft.spanMs, pausedMs: draft.pausedMs });
+  const span = { startMs, endMs: startMs + draft.spanMs, pausedMs: draft.pausedMs };
+  return { ...createDraft(draft, span), hasAssignedTimes: true };
 }

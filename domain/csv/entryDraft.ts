@@ -1,22 +1,18 @@
-import { HOUR_MS, MINUTE_MS } from '@/constants/time';
-
-import { addCalendarDays } from '../calendarDate';
-import {
-  type EntrySpan,
-  findSpanError,
-  getEntryDurationMs,
-  timeEntryFieldsSchema,
-} from '../timeEntry';
+import { type EntrySpan, findSpanError, timeEntryFieldsSchema } from '../timeEntry';
 import { validateInput, ValidationError } from '../validation';
 import { createCellError } from './cellText';
 import type { DateOrder } from './dateCell';
-import { type DurationUnit, parseDuration } from './durationCell';
+import { type DurationUnit, parseDuration } from '../durationText';
 import type { FileConventions } from './fileConventions';
 import type { ParsedDate, ParsedRow, RowDetails } from './rowParser';
 import { getInstant } from './timeCell';
+import { resolveTimedSpan } from './timedSpan';
 
 /** A valid entry whose project and activity are still names. */
-export type EntryDraft = RowDetails & EntrySpan;
+export interface EntryDraft extends RowDetails, EntrySpan {
+  /** True when the row has only a duration, so that the importer chose its times. */
+  hasAssignedTimes?: boolean;
+}
 
 /** A valid row with a date and a length, but no time of day. */
 export interface UntimedDraft extends RowDetails {
@@ -63,26 +59,6 @@ function requireDuration(cell: string, unit: DurationUnit): number {
   return durationMs;
 }
 
-/** Returns `instantMs` and, in the hour that repeats when the clocks go back, its repetition. */
-function listOccurrences(instantMs: number): number[] {
-  const laterMs = instantMs + HOUR_MS;
-  const isRepeated = new Date(laterMs).getHours() === new Date(instantMs).getHours();
-  return isRepeated ? [instantMs, laterMs] : [instantMs];
-}
-
-/** A local time in the repeated hour has two instants. The row's duration selects between them. */
-function resolveRepeatedHour(span: EntrySpan, durationCell: string, unit: DurationUnit): EntrySpan {
-  const startsMs = listOccurrences(span.startMs);
-  const endsMs = listOccurrences(span.endMs);
-  if (startsMs.length === 1 && endsMs.length === 1) return span;
-  const durationMs = parseDuration(durationCell, unit);
-  if (durationMs === null) return span;
-  const matchingSpan = startsMs
-    .flatMap((startMs) => endsMs.map((endMs) => ({ ...span, startMs, endMs })))
-    .find((candidate) => Math.abs(getEntryDurationMs(candidate) - durationMs) <= MINUTE_MS);
-  return matchingSpan ?? span;
-}
-
 function describeMissingTime({ start, end }: ParsedRow): string {
   if (start.time) return 'There is no end time and no duration';
   return end.time ? 'There is no start time and no duration' : 'There is no duration';
@@ -110,17 +86,16 @@ export function resolveRow(
   const pausedMs = pausedCell ? requireDuration(pausedCell, pausedUnit) : 0;
 
   if (start.time && end.time) {
-    const startMs = getInstant(date, start.time);
-    const isLocalTime = start.time.utcOffsetMs === null;
-    const buildSpan = (endMs: number): EntrySpan => {
-      const span = { startMs, endMs, pausedMs };
-      return isLocalTime ? resolveRepeatedHour(span, durationCell, durationUnit) : span;
-    };
-    const span = buildSpan(getInstant(endDate, end.time));
-    if (end.date || span.endMs >= span.startMs) return createDraft(row, span);
-    return createDraft(row, buildSpan(getInstant(addCalendarDays(date, 1), end.time)));
+    const span = resolveTimedSpan({
+      startDate: date,
+      startTime: start.time,
+      endDate: end.date && endDate,
+      endTime: end.time,
+      pausedMs,
+      getStatedDurationMs: () => parseDuration(durationCell, durationUnit),
+    });
+    return createDraft(row, span);
   }
-
   if (start.time && hasRunningTimers) {
     throw new ValidationError('There is no stop time. The timer was still running');
   }

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@/constants/time';
 
+import { type DurationUnit, isPlainNumber, parseDuration } from '../durationText';
 import type { ColumnMapping } from './columnMapping';
 import { DATE_ORDERS, type DateCandidates, type DateOrder } from './dateCell';
-import { type DurationUnit, findHeaderUnit, isPlainNumber, parseDuration } from './durationCell';
+import { findHeaderUnit } from './headerUnit';
 import { getCell, type ParsedRow } from './rowParser';
 
 /** Formats that a file can leave open. */

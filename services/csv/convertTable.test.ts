@@ -10,15 +10,17 @@ const convertTimedRows = (...rows: string[]) =>
 const convertHourRows = (...rows: string[]) => convertText(['Date,Hours', ...rows].join('\n'));
 
 describe('start and end', () => {
-  test('they take precedence over the duration', async () => {
-    const { drafts } = await convertTimedRows('2025-04-28,19:21:21,19:39:46,0.5 h');
+  test.each(['18:25 min', '0.5 h'])('they take precedence over the duration %s', async (cell) => {
+    const { drafts } = await convertTimedRows(`2025-04-28,19:21:21,19:39:46,${cell}`);
     expect(drafts.map(getEntryDurationMs)).toEqual([1_105_000]);
   });
 
-  test('paused time is subtracted', async () => {
-    const { drafts } = await convertText(
-      'Date,Start,End,Paused (seconds)\n2025-04-28,9:00,9:30,300',
-    );
+  test.each([
+    ['Paused (seconds)', '300'],
+    ['Break (min)', '5'],
+    ['Pause', '0:05'],
+  ])('the column %s is subtracted', async (header, cell) => {
+    const { drafts } = await convertText(`Date,Start,End,${header}\n2025-04-28,9:00,9:30,${cell}`);
     expect(drafts.map(getEntryDurationMs)).toEqual([25 * MINUTE_MS]);
   });
 
@@ -52,6 +54,20 @@ describe('start and end', () => {
     setTimeZone('Europe/Berlin');
     const { drafts } = await convertTimedRows(`2026-10-25,${cells}`);
     expect(drafts.map(getEntryDurationMs)).toEqual([durationMs]);
+  });
+
+  test('a start in the hour that the clocks skip does not make the row overnight', async () => {
+    setTimeZone('Europe/Berlin');
+
+    expect((await convertTimedRows('2025-03-30,02:30,03:00,')).rejectedRows).toEqual([
+      { line: 2, reason: 'The end must be after the start' },
+    ]);
+  });
+
+  test('9:00 to 5:00 with 8 hours is rejected, not read as 20 hours', async () => {
+    expect((await convertTimedRows('2025-04-29,9:00,5:00,8')).rejectedRows).toEqual([
+      { line: 2, reason: 'The times don’t match the duration. Add AM or PM' },
+    ]);
   });
 
   test('an overnight row can end in the repeated hour', async () => {

@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 import { MAX_ACTIVITY_NAME_LENGTH, MAX_PROJECT_NAME_LENGTH } from '@/constants/limits';
 import { listActivities } from '@/database/activities';
 import { listProjects } from '@/database/projects';
-import { type EntryIdentity, listEntriesStartingAt } from '@/database/timeImport';
 import { type Activity, activitySchema } from '@/domain/activity';
 import type { EntryDraft } from '@/domain/csv/entryDraft';
 import {
@@ -24,6 +23,7 @@ import { validateInput } from '@/domain/validation';
 import type { SqlReader } from '@/types/database';
 
 import { type ProgressListener, runInBatches } from '../batchRunner';
+import { findDuplicates } from './findDuplicates';
 
 export interface PlannedEntry {
   draft: EntryDraft;
@@ -78,17 +78,24 @@ function createActivityResolver(activities: Activity[]): NameResolver<Activity> 
   );
 }
 
-function getDuplicateKey({ projectId, activityId, startMs, endMs }: EntryIdentity): string {
-  return `${startMs} ${endMs} ${projectId} ${activityId}`;
-}
-
-function addToTotals(totals: ImportTotals, draft: EntryDraft, rateMinor: number): void {
-  const durationMs = getEntryDurationMs(draft);
-  totals.entryCount += 1;
-  totals.durationMs += durationMs;
-  totals.costMinor += calculateTimeCost(durationMs, rateMinor);
-  totals.firstStartMs = Math.min(totals.firstStartMs, draft.startMs);
-  totals.lastStartMs = Math.max(totals.lastStartMs, draft.startMs);
+async function sumEntries(entries: PlannedEntry[], settings: Settings): Promise<ImportTotals> {
+  const totals = {
+    entryCount: entries.length,
+    durationMs: 0,
+    costMinor: 0,
+    firstStartMs: Infinity,
+    lastStartMs: -Infinity,
+  };
+  await runInBatches(entries, (batch) => {
+    for (const { draft, project } of batch) {
+      const durationMs = getEntryDurationMs(draft);
+      totals.durationMs += durationMs;
+      totals.costMinor += calculateTimeCost(durationMs, getEffectiveRate(project, settings));
+      totals.firstStartMs = Math.min(totals.firstStartMs, draft.startMs);
+      totals.lastStartMs = Math.max(totals.lastStartMs, draft.startMs);
+    }
+  });
+  return totals;
 }
 
 /** Matches the names in `drafts` to projects and activities, and separates the duplicates. */
@@ -100,48 +107,21 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const projects = createProjectResolver(await listProjects(reader));
   const activities = createActivityResolver(await listActivities(reader));
-  const entries: PlannedEntry[] = [];
-  const duplicates: PlannedEntry[] = [];
-  const totals = {
-    entryCount: 0,
-    durationMs: 0,
-    costMinor: 0,
-    firstStartMs: Infinity,
-    lastStartMs: -Infinity,
-  };
+  const resolveNames = (draft: EntryDraft): PlannedEntry => ({
+    draft,
+    project: projects.resolveName(draft.projectName),
+    activity: activities.resolveName(draft.activityName),
+  });
 
-  async function planBatch(batch: EntryDraft[]): Promise<void> {
-    const startsMs = batch.map((draft) => draft.startMs);
-    // Project names are not unique, so a stored entry's project is also resolved by name.
-    const storedKeys = new Set(
-      (await listEntriesStartingAt(reader, startsMs)).map((entry) =>
-        getDuplicateKey({ ...entry, projectId: projects.resolveName(entry.projectName).id }),
-      ),
-    );
-    for (const draft of batch) {
-      const { startMs, endMs } = draft;
-      const project = projects.resolveName(draft.projectName);
-      const activity = activities.resolveName(draft.activityName);
-      const key = getDuplicateKey({
-        projectId: project.id,
-        activityId: activity.id,
-        startMs,
-        endMs,
-      });
-      if (storedKeys.has(key)) {
-        duplicates.push({ draft, project, activity });
-      } else {
-        entries.push({ draft, project, activity });
-        addToTotals(totals, draft, getEffectiveRate(project, settings));
-      }
-    }
-  }
+  const rows: PlannedEntry[] = [];
+  await runInBatches(drafts, (batch) => rows.push(...batch.map(resolveNames)));
+  const duplicates = await findDuplicates(reader, rows, onProgress);
+  const entries = rows.filter((row) => !duplicates.has(row));
 
-  await runInBatches(drafts, planBatch, onProgress);
   return {
     entries,
-    duplicates,
-    totals,
+    duplicates: rows.filter((row) => duplicates.has(row)),
+    totals: await sumEntries(entries, settings),
     newProjects: projects.createdRecords,
     newActivities: activities.createdRecords,
     shortenedNames: [...projects.shortenedNames, ...activities.shortenedNames],

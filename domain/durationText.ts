@@ -4,14 +4,7 @@ const UNIT_MS = { hours: HOUR_MS, minutes: MINUTE_MS, seconds: SECOND_MS, millis
 
 export type DurationUnit = keyof typeof UNIT_MS;
 
-const HEADER_UNITS: [RegExp, DurationUnit][] = [
-  [/\b(h|hh|hrs?|decimal)\b|hours?\b|stunden|heures|horas/, 'hours'],
-  [/\b(m|mm|mins?)\b|minute/, 'minutes'],
-  [/\bms\b|millisecond/, 'milliseconds'],
-  [/\b(s|secs?)\b|second/, 'seconds'],
-];
-
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?|[.,]\d+)`;
+const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
 const HOURS = '(?:h|hrs?|hours?)';
 const MINUTES = '(?:m|mins?|minutes?)';
 const SECONDS = '(?:s|secs?|seconds?)';
@@ -20,13 +13,13 @@ const PLAIN_NUMBER = new RegExp(`^${NUMBER}(?:e[+-]?\\d{1,2})?$`);
 const CLOCK_DURATION = new RegExp(
   `^(\\d+):([0-5]\\d)(?::([0-5]\\d(?:[.,]\\d+)?))? ?(?:${HOURS}|(${MINUTES}))?$`,
 );
-const HOURS_WITH_MINUTES = /^(\d+) ?h ?([0-5]\d)$/;
+const HOURS_WITH_MINUTES = new RegExp(`^(\\d+) ?${HOURS} ?([0-5]?\\d)$`);
 const NUMBERS_WITH_UNITS = new RegExp(
   `^(?:pt)?(?=.)(?:${NUMBER} ?${HOURS} ?)?(?:${NUMBER} ?${MINUTES} ?)?(?:${NUMBER} ?${SECONDS})?$`,
 );
 
-function normalizeCell(cell: string): string {
-  return cell.normalize('NFKC').toLowerCase();
+function normalizeInput(input: string): string {
+  return input.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' ');
 }
 
 function convertToMs(numberText: string, unit: DurationUnit): number {
@@ -39,19 +32,13 @@ function sumParts(hours = '0', minutes = '0', seconds = '0'): number {
   );
 }
 
-/** Returns the unit that a header such as "Duration (min)" names. */
-export function findHeaderUnit(header: string): DurationUnit | null {
-  const text = normalizeCell(header).replaceAll('_', ' ');
-  return HEADER_UNITS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
+export function isPlainNumber(input: string): boolean {
+  return PLAIN_NUMBER.test(normalizeInput(input));
 }
 
-export function isPlainNumber(cell: string): boolean {
-  return PLAIN_NUMBER.test(normalizeCell(cell));
-}
-
-/** Returns milliseconds, or null for other text. `defaultUnit` applies when `cell` names none. */
-export function parseDuration(cell: string, defaultUnit: DurationUnit): number | null {
-  const text = normalizeCell(cell);
+/** Returns milliseconds, or null for other text. `defaultUnit` applies when `input` names none. */
+export function parseDuration(input: string, defaultUnit: DurationUnit): number | null {
+  const text = normalizeInput(input);
   if (PLAIN_NUMBER.test(text)) return convertToMs(text, defaultUnit);
 
   const clock = CLOCK_DURATION.exec(text);
