@@ -33,6 +33,8 @@ export function applyBrowserPatches(): void {
   styleElement.textContent = PREVIEW_CSS + SWITCH_CSS;
   document.head.append(styleElement);
 
-  // BottomSheetTextInput calls this on blur, and react-native-web does not implement it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // react-native-web has this function only under its deprecated name.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
 }

@@ -1,12 +1,19 @@
 const libraryMock = require('@gorhom/bottom-sheet/mock');
 const { useImperativeHandle, useState } = require('react');
 
-/** The library's mock always renders its children. This one opens and closes. */
+/**
+ * The library's mock always renders its children. This one opens and closes. Setting
+ * `shouldDropDismissal` on it drops the next dismissal, as the library does before its first layout.
+ */
 function BottomSheetModal({ ref, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
     present: () => setIsPresented(true),
     dismiss() {
+      if (BottomSheetModal.shouldDropDismissal) {
+        Object.assign(BottomSheetModal, { shouldDropDismissal: false });
+        return;
+      }
       setIsPresented(false);
       onDismiss();
     },

@@ -1,11 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  type TextInputInstance,
-  View,
-} from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +9,7 @@ import type { DialogOptions } from '@/contexts/DialogContext';
 import { normalizeName } from '@/domain/text';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -43,16 +38,11 @@ export function Dialog({
   const isConfirmed = normalizeName(typedText) === normalizeName(confirmationText ?? '');
   const cancelDialog = (): void => onChoose(null);
   useBackHandler(cancelDialog);
-
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const inputRef = useRef<TextInputInstance>(null);
-  const [fieldOffset, setFieldOffset] = useState(0);
-
-  /** The keyboard shrinks the card, which would otherwise hide the field below the details. */
-  function scrollToFocusedField(): void {
-    if (!inputRef.current?.isFocused()) return;
-    scrollViewRef.current?.scrollTo({ y: fieldOffset - SPACING.md, animated: false });
-  }
+  const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
+  const safeAreaMargin = {
+    marginTop: insets.top + SPACING.sm,
+    marginBottom: insets.bottom + SPACING.sm,
+  };
 
   return (
     <WindowOverlay>
@@ -65,43 +55,41 @@ export function Dialog({
             aria-label={title}
             aria-modal
             onAccessibilityEscape={cancelDialog}
-            style={[styles.card, { marginTop: insets.top + SPACING.sm }]}
+            style={[styles.card, safeAreaMargin]}
           >
             <ScrollView
               ref={scrollViewRef}
-              onLayout={scrollToFocusedField}
+              onLayout={scrollToFocusedInput}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
             >
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-              {message !== undefined && <AppText color="textMuted">{message}</AppText>}
-              {details}
-              {confirmationText !== undefined && (
-                <View onLayout={(event) => setFieldOffset(event.nativeEvent.layout.y)}>
+              <View ref={contentRef} style={styles.content}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+                {details}
+                {confirmationText !== undefined && (
                   <TextField
-                    ref={inputRef}
                     label={`Type “${confirmationText}” to confirm`}
                     value={typedText}
                     onChangeText={setTypedText}
                     autoCapitalize="none"
                     autoCorrect={false}
                   />
+                )}
+                <View style={styles.actions}>
+                  {actions.map(({ choice, label, variant }) => (
+                    <Button
+                      key={choice}
+                      label={label}
+                      variant={variant}
+                      isDisabled={variant === 'destructive' && !isConfirmed}
+                      onPress={() => onChoose(choice)}
+                    />
+                  ))}
+                  <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
                 </View>
-              )}
-              <View style={styles.actions}>
-                {actions.map(({ choice, label, variant }) => (
-                  <Button
-                    key={choice}
-                    label={label}
-                    variant={variant}
-                    isDisabled={variant === 'destructive' && !isConfirmed}
-                    onPress={() => onChoose(choice)}
-                  />
-                ))}
-                <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
               </View>
             </ScrollView>
           </View>
@@ -122,7 +110,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
     flexShrink: 1,
-    marginBottom: SPACING.xl,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.divider,

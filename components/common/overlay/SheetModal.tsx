@@ -2,33 +2,30 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { IsInSheetContext } from '@/contexts/SheetContext';
 import { ThemeContext, useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayoutSize } from '@/hooks/useLayout';
 
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
 import { Scrim } from './Scrim';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 import { WindowOverlay } from './WindowOverlay';
 
-export interface SheetProps {
-  isOpen: boolean;
-  title: string;
-  onClose: () => void;
+/** The library's default spring settles slowly, and the backdrop takes touches until it has. */
+const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
+const DISMISS_RETRY_INTERVAL_MS = 500;
+
+export interface SheetProps extends Omit<SheetContentProps, 'paddingBottom'> {
   /** Keeps the maximum height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
-  children: ReactNode;
 }
 
 interface SheetModalProps extends SheetProps {
@@ -39,9 +36,15 @@ interface SheetModalProps extends SheetProps {
 function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
   const sheet = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+
+  function closeSheet(): void {
+    // While the sheet opens, a press is the second tap of a double tap on its button.
+    if (animatedIndex.get() >= 0) sheet.close();
+  }
+
   return (
     <Animated.View style={[style, fadeStyle]}>
-      <Scrim onPress={() => sheet.close()} />
+      <Scrim onPress={closeSheet} />
     </Animated.View>
   );
 }
@@ -53,13 +56,11 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
 
 /** One presentation of a `Sheet`, from its opening animation to its dismissal. */
 export function SheetModal({
-  isOpen,
-  title,
-  onClose,
   onDismissed,
   isFullHeight = false,
-  children,
+  ...sheetProps
 }: SheetModalProps): ReactNode {
+  const { isOpen, onClose } = sheetProps;
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -76,8 +77,15 @@ export function SheetModal({
   useBackHandler(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      modalRef.current?.present();
+      return undefined;
+    }
+    // The library drops a dismissal that precedes its opening animation or that a drag interrupts.
+    const dismissModal = (): void => modalRef.current?.dismiss();
+    const intervalId = setInterval(dismissModal, DISMISS_RETRY_INTERVAL_MS);
+    dismissModal();
+    return () => clearInterval(intervalId);
   }, [isOpen]);
 
   function handleDismiss(): void {
@@ -97,6 +105,7 @@ export function SheetModal({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      animationConfigs={ANIMATION_CONFIG}
       containerComponent={WindowOverlay}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
@@ -113,27 +122,9 @@ export function SheetModal({
       enableBlurKeyboardOnGesture
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          aria-hidden={!isOpen}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
-        >
-          <ThemeContext value={theme}>
-            <View style={styles.handle} />
-            <View style={styles.header}>
-              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close sheet" onPress={onClose} />
-            </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </ThemeContext>
-        </View>
-      </BottomSheetScrollView>
+      <ThemeContext value={theme}>
+        <SheetContent {...sheetProps} paddingBottom={paddingBottom} />
+      </ThemeContext>
     </BottomSheetModal>
   );
 }
@@ -146,17 +137,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.screenBackground,
   },
   attachedBackground: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  scrollView: { borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: 10 },
-  closing: { pointerEvents: 'none' },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 5,
-    marginBottom: -SPACING.xs,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.divider,
-  },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
 }));
