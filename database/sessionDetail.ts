@@ -25,5 +25,5 @@ export async function findSessionDetail(
     [sessionId],
   );
   if (!entry && !isSessionLive(session)) return null;
-  return { session, entry, ...(await getTrackerSubject(reader, session)) };
+  return { session, entry, ...(await getTrackerSubject(reader, entry ?? session)) };
 }

@@ -1,4 +1,4 @@
-import { findProject, getProject } from '@/database/projects';
+import { getProject } from '@/database/projects';
 import {
   deleteReleases,
   findRelease,
@@ -9,20 +9,15 @@ import {
 import { createChangelogFile } from '@/domain/changelogFile';
 import { type Release, type ReleaseInput, releaseInputSchema } from '@/domain/release';
 import { validateInput, ValidationError } from '@/domain/validation';
-import type { SqlReader } from '@/types/database';
 
+import { ALREADY_DELETED_MESSAGE, requireProject } from './references';
 import type { ServiceContext } from './serviceContext';
-
-async function assertProjectExists(reader: SqlReader, projectId: string): Promise<void> {
-  const project = await findProject(reader, projectId);
-  if (!project) throw new ValidationError('Its project has been deleted');
-}
 
 /** Updates the release that has `input.id`, or creates it. */
 export async function saveRelease(context: ServiceContext, input: ReleaseInput): Promise<void> {
   const values = validateInput(releaseInputSchema, input);
   await context.database.write(async (writer) => {
-    await assertProjectExists(writer, values.projectId);
+    await requireProject(writer, values.projectId);
     const storedRelease = await findRelease(writer, values.id);
     if (storedRelease) await updateRelease(writer, { ...storedRelease, ...values });
     else await insertReleases(writer, [{ ...values, createdAtMs: Date.now() }]);
@@ -33,7 +28,7 @@ export async function saveRelease(context: ServiceContext, input: ReleaseInput):
 export function deleteRelease(context: ServiceContext, id: string): Promise<Release> {
   return context.database.write(async (writer) => {
     const release = await findRelease(writer, id);
-    if (!release) throw new ValidationError('It has already been deleted');
+    if (!release) throw new ValidationError(ALREADY_DELETED_MESSAGE);
     await deleteReleases(writer, [id]);
     return release;
   });
@@ -41,7 +36,7 @@ export function deleteRelease(context: ServiceContext, id: string): Promise<Rele
 
 export function restoreRelease(context: ServiceContext, release: Release): Promise<void> {
   return context.database.write(async (writer) => {
-    await assertProjectExists(writer, release.projectId);
+    await requireProject(writer, release.projectId);
     await insertReleases(writer, [release]);
   });
 }

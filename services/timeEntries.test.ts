@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '@/constants/time';
+import { findSessionDetail } from '@/database/sessionDetail';
 import { findTimeEntry } from '@/database/timeEntries';
 import { ValidationError } from '@/domain/validation';
 import { buildActivity, buildProject, buildSession, buildTimeEntry } from '@/test/builders';
 import { createTestContext, type TestContext } from '@/test/testContext';
 
+import { deleteProject } from './deleteProject';
 import { deleteTimeEntry, restoreTimeEntry, saveTimeEntry } from './timeEntries';
 
 const inheritingProject = buildProject();
@@ -70,6 +72,13 @@ describe('saveTimeEntry', () => {
     expect((await readEntry(entry.id))?.rateSnapshotMinor).toBe(12_000);
   });
 
+  test('gives the session summary the project of a moved entry', async () => {
+    await saveTimeEntry(context, entry.id, { ...entry, projectId: paidProject.id });
+
+    const detail = await context.database.read((reader) => findSessionDetail(reader, session.id));
+    expect(detail?.project).toEqual(paidProject);
+  });
+
   test('creates one entry for two concurrent saves with the same id', async () => {
     await Promise.all([saveTimeEntry(context, newId, entry), saveTimeEntry(context, newId, entry)]);
 
@@ -81,8 +90,8 @@ describe('saveTimeEntry', () => {
 
   test.each([
     ['The end must be after the start', { endMs: entry.startMs }],
-    ['Its project has been deleted.', { projectId: randomUUID() }],
-    ['Its activity has been deleted.', { activityId: randomUUID() }],
+    ['Its project has been deleted', { projectId: randomUUID() }],
+    ['Its activity has been deleted', { activityId: randomUUID() }],
   ])('rejects with "%s"', async (message, changes) => {
     await expect(saveTimeEntry(context, entry.id, { ...entry, ...changes })).rejects.toMatchObject({
       name: 'ValidationError',
@@ -105,4 +114,14 @@ test('restoreTimeEntry restores the identical entry', async () => {
   await restoreTimeEntry(context, await deleteTimeEntry(context, entry.id));
 
   expect(await readEntry(entry.id)).toEqual(entry);
+});
+
+test('restoreTimeEntry drops the link to a session that has been deleted', async () => {
+  await saveTimeEntry(context, entry.id, { ...entry, projectId: paidProject.id });
+  const deletedEntry = await deleteTimeEntry(context, entry.id);
+  await deleteProject(context, session.projectId);
+
+  await restoreTimeEntry(context, deletedEntry);
+
+  expect(await readEntry(entry.id)).toEqual({ ...deletedEntry, deepWorkId: null });
 });

@@ -1,12 +1,10 @@
-import { listActivities } from '@/database/activities';
-import { findProject } from '@/database/projects';
+import { findSession } from '@/database/deepWorkSessions';
 import {
   deleteTimeEntries,
   findTimeEntry,
   insertTimeEntries,
   updateTimeEntry,
 } from '@/database/timeEntries';
-import type { Project } from '@/domain/project';
 import {
   selectRateSnapshot,
   type TimeEntry,
@@ -14,20 +12,9 @@ import {
   timeEntryInputSchema,
 } from '@/domain/timeEntry';
 import { validateInput, ValidationError } from '@/domain/validation';
-import type { SqlReader } from '@/types/database';
 
+import { ALREADY_DELETED_MESSAGE, assertActivityExists, requireProject } from './references';
 import type { ServiceContext } from './serviceContext';
-
-/** Returns the entry's project. It or the activity can be deleted while a pane or Undo is open. */
-async function validateReferences(reader: SqlReader, entry: TimeEntryInput): Promise<Project> {
-  const project = await findProject(reader, entry.projectId);
-  if (!project) throw new ValidationError('Its project has been deleted.');
-  const activities = await listActivities(reader);
-  if (!activities.some(({ id }) => id === entry.activityId)) {
-    throw new ValidationError('Its activity has been deleted.');
-  }
-  return project;
-}
 
 /** Updates the entry that has `id`, or creates a manual entry with that id. */
 export async function saveTimeEntry(
@@ -37,7 +24,8 @@ export async function saveTimeEntry(
 ): Promise<void> {
   const fields = validateInput(timeEntryInputSchema, input);
   await context.database.write(async (writer) => {
-    const project = await validateReferences(writer, fields);
+    const project = await requireProject(writer, fields.projectId);
+    await assertActivityExists(writer, fields.activityId);
     const savedEntry = await findTimeEntry(writer, id);
     const settings = context.settingsStore.getSettings();
     const rateSnapshotMinor = selectRateSnapshot(savedEntry, project, settings);
@@ -55,15 +43,18 @@ export async function saveTimeEntry(
 export function deleteTimeEntry(context: ServiceContext, id: string): Promise<TimeEntry> {
   return context.database.write(async (writer) => {
     const entry = await findTimeEntry(writer, id);
-    if (!entry) throw new ValidationError('It has already been deleted.');
+    if (!entry) throw new ValidationError(ALREADY_DELETED_MESSAGE);
     await deleteTimeEntries(writer, [id]);
     return entry;
   });
 }
 
+/** Undoes a deletion. The link to a session that has been deleted since is dropped. */
 export function restoreTimeEntry(context: ServiceContext, entry: TimeEntry): Promise<void> {
   return context.database.write(async (writer) => {
-    await validateReferences(writer, entry);
-    await insertTimeEntries(writer, [entry]);
+    await requireProject(writer, entry.projectId);
+    await assertActivityExists(writer, entry.activityId);
+    const session = entry.deepWorkId === null ? null : await findSession(writer, entry.deepWorkId);
+    await insertTimeEntries(writer, [{ ...entry, deepWorkId: session?.id ?? null }]);
   });
 }

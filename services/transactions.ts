@@ -13,6 +13,7 @@ import type { SqlReader } from '@/types/database';
 import { indexById } from '@/utils/collections';
 
 import { startRecurringRule } from './recurringRules';
+import { ALREADY_DELETED_MESSAGE } from './references';
 import type { ServiceContext } from './serviceContext';
 
 async function assertProjectsExist(reader: SqlReader, { allocations }: Transaction): Promise<void> {
@@ -22,21 +23,21 @@ async function assertProjectsExist(reader: SqlReader, { allocations }: Transacti
   }
 }
 
-/** Keeps the creation time, the rule and the allocation ids of `stored`. */
+/** Keeps the creation time, the rule and the allocation ids of `storedTransaction`. */
 function buildTransaction(
   id: string,
   input: TransactionInput,
-  stored: Transaction | null,
+  storedTransaction: Transaction | null,
 ): Transaction {
   const getAllocationId = (projectId: string): string =>
-    stored?.allocations.find((allocation) => allocation.projectId === projectId)?.id ??
+    storedTransaction?.allocations.find((allocation) => allocation.projectId === projectId)?.id ??
     createUuid();
   return validateInput(transactionSchema, {
     ...input,
     id,
     allocations: input.shares.map((share) => ({ ...share, id: getAllocationId(share.projectId) })),
-    recurringRuleId: stored?.recurringRuleId ?? null,
-    createdAtMs: stored?.createdAtMs ?? Date.now(),
+    recurringRuleId: storedTransaction?.recurringRuleId ?? null,
+    createdAtMs: storedTransaction?.createdAtMs ?? Date.now(),
   });
 }
 
@@ -51,9 +52,9 @@ export function saveTransaction(
 ): Promise<void> {
   const today = getCalendarDate(Date.now());
   return context.database.write(async (writer) => {
-    const stored = await findTransaction(writer, id);
+    const storedTransaction = await findTransaction(writer, id);
     const category = await resolveCategory(writer, { ...input, id });
-    const transaction = buildTransaction(id, { ...input, category }, stored);
+    const transaction = buildTransaction(id, { ...input, category }, storedTransaction);
     await assertProjectsExist(writer, transaction);
     if (input.frequency === null || transaction.recurringRuleId !== null) {
       await replaceTransactions(writer, [transaction]);
@@ -62,7 +63,7 @@ export function saveTransaction(
 
     // The rule takes the transaction's id, so that a repeated save cannot start a second rule.
     if (await findRecurringRule(writer, id)) return;
-    const isFirstOccurrenceStored = stored !== null || transaction.date <= today;
+    const isFirstOccurrenceStored = storedTransaction !== null || transaction.date <= today;
     const rule = validateInput(recurringRuleSchema, {
       ...input,
       id,
@@ -82,7 +83,7 @@ export function saveTransaction(
 export function deleteTransaction(context: ServiceContext, id: string): Promise<Transaction> {
   return context.database.write(async (writer) => {
     const transaction = await findTransaction(writer, id);
-    if (!transaction) throw new ValidationError('It has already been deleted');
+    if (!transaction) throw new ValidationError(ALREADY_DELETED_MESSAGE);
     await deleteTransactions(writer, [id]);
     return transaction;
   });
