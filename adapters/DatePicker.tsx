@@ -19,14 +19,23 @@ const DATE_BOUNDS = {
 const MIN_INLINE_WINDOW_WIDTH = 360;
 
 /** UIDatePicker takes the week start and the hour cycle from the system settings. */
-function IosDatePicker({ mode, label, value, accentColor, onChange }: DatePickerProps): ReactNode {
+function IosDatePicker({
+  mode,
+  label,
+  value,
+  accentColor,
+  isInSheet,
+  onChange,
+}: DatePickerProps): ReactNode {
   const { width } = useWindowDimensions();
+  const calendarDisplay = width >= MIN_INLINE_WINDOW_WIDTH ? 'inline' : 'compact';
+  const needsPopover = calendarDisplay === 'compact' || mode === 'datetime';
   return (
     <DateTimePicker
       {...DATE_BOUNDS}
       accessibilityLabel={label}
       mode={mode}
-      display={width >= MIN_INLINE_WINDOW_WIDTH ? 'inline' : 'compact'}
+      display={isInSheet && needsPopover ? 'spinner' : calendarDisplay}
       value={value}
       accentColor={accentColor}
       onValueChange={(_event, date) => onChange(date)}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
+import { IsInSheetContext } from '@/contexts/SheetContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getCalendarDate, getDayStart } from '@/domain/calendarDate';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -32,6 +33,7 @@ function PickerRow({ valueText, error, ...pickerProps }: PickerRowProps): ReactN
   const { colors } = useTheme();
   const { weekStart } = useSettings();
   const { uses24HourClock } = useDeviceLocale();
+  const isInSheet = use(IsInSheetContext);
   const picker = useDisclosure();
 
   function openPicker(): void {
@@ -55,6 +57,7 @@ function PickerRow({ valueText, error, ...pickerProps }: PickerRowProps): ReactN
           weekStart={weekStart}
           uses24HourClock={uses24HourClock}
           accentColor={colors.accent}
+          isInSheet={isInSheet}
           onClose={picker.close}
         />
       )}

@@ -23,6 +23,7 @@ const props: DatePickerProps = {
   weekStart: 1,
   uses24HourClock: true,
   accentColor: '#2A66A6',
+  isInSheet: false,
   onChange: jest.fn(),
   onClose: jest.fn(),
 };
@@ -41,6 +42,16 @@ describeOnPlatform('ios', () => {
     Dimensions.set({ window: { width, height: 800, scale: 2, fontScale: 1 } });
     await render(<DatePicker {...props} />);
     expect(getPickerProps()).toMatchObject({ display, mode: 'datetime', value: props.value });
+  });
+
+  test.each([
+    ['datetime', 393, 'spinner'],
+    ['date', 320, 'spinner'],
+    ['date', 393, 'inline'],
+  ])('in a sheet, a %s picker %d points wide needs no popover', async (mode, width, display) => {
+    Dimensions.set({ window: { width, height: 800, scale: 2, fontScale: 1 } });
+    await render(<DatePicker {...props} mode={mode} isInSheet />);
+    expect(getPickerProps().display).toBe(display);
   });
 
   test('a change is reported without closing the picker', async () => {

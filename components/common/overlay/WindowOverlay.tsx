@@ -12,6 +12,9 @@ interface WindowOverlayProps {
 /**
  * Keeps absolutely positioned `children` above modal routes. iOS presents those outside the root
  * view, so the overlay attaches to the window. On Android they are inside the root view.
+ *
+ * On iOS the overlay mounted last is on top. It also covers whatever a view controller presents
+ * later, so a popover, a file picker or the share sheet cannot be used while it is open.
  */
 export function WindowOverlay({ isModal = true, children }: WindowOverlayProps): ReactNode {
   if (Platform.OS !== 'ios') return children;
