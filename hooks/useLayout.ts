@@ -9,12 +9,18 @@ export type LayoutSize = 'compact' | 'medium' | 'wide';
 
 const MIN_MEDIUM_WIDTH = 700;
 const MIN_WIDE_WIDTH = 1024;
+const MIN_REGULAR_HEIGHT = 500;
 
 /** Follows the window, not the device, so that rotation and Split View work. */
 export function useLayoutSize(): LayoutSize {
   const { width } = useWindowDimensions();
   if (width >= MIN_WIDE_WIDTH) return 'wide';
   return width >= MIN_MEDIUM_WIDTH ? 'medium' : 'compact';
+}
+
+/** True on a phone in landscape, where the keyboard covers half of the window. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
 
 /** Returns the horizontal margin of a screen's content. */

@@ -13,6 +13,7 @@ const WINDOW_SIZES = {
   compact: { width: 393, height: 852 },
   medium: { width: 834, height: 1194 },
   wide: { width: 1194, height: 834 },
+  short: { width: 852, height: 393 },
 };
 
 type WindowSize = keyof typeof WINDOW_SIZES;

@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormHost } from '@/contexts/FormHostContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useGutter } from '@/hooks/useLayout';
+import { useGutter, useIsShortWindow } from '@/hooks/useLayout';
+
+import { FormScrollView } from './FormScrollView';
 
 interface FormLayoutProps {
   title: string;
@@ -32,6 +33,7 @@ export function FormLayout({
   const { kind, cancelForm, setIsDirty } = useFormHost();
   const [footerHeight, setFooterHeight] = useState(0);
   const gutterStyle = { paddingHorizontal: useGutter() };
+  const isShortWindow = useIsShortWindow();
   const isModal = kind === 'modal';
   const closeButton = <IconButton icon="close" label="Close" onPress={cancelForm} />;
 
@@ -40,29 +42,34 @@ export function FormLayout({
     return () => setIsDirty(false);
   }, [isDirty, setIsDirty]);
 
+  const header = (
+    <View style={[styles.header, !isShortWindow && gutterStyle]}>
+      {isModal && closeButton}
+      <AppText
+        role="heading"
+        variant={isModal ? 'heading' : 'title'}
+        isCentered={isModal}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.headerAction}>{headerAction}</View>
+      {!isModal && closeButton}
+    </View>
+  );
+
   return (
     <>
-      <View style={[styles.header, gutterStyle]}>
-        {isModal && closeButton}
-        <AppText
-          role="heading"
-          variant={isModal ? 'heading' : 'title'}
-          isCentered={isModal}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <View style={styles.headerAction}>{headerAction}</View>
-        {!isModal && closeButton}
-      </View>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxl}
-        keyboardShouldPersistTaps="handled"
+      {!isShortWindow && header}
+      <FormScrollView
+        footerHeight={footerHeight}
         contentContainerStyle={[styles.fields, gutterStyle]}
       >
+        {/* A pinned header would leave no space for a field above the keyboard. */}
+        {isShortWindow && header}
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
       {footer !== undefined && (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -1,6 +1,6 @@
-import { usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,12 +10,14 @@ import { MAX_FORM_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { type FormHost, FormHostContext } from '@/contexts/FormHostContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useLayoutSize } from '@/hooks/useLayout';
+import { useIsShortWindow, useLayoutSize } from '@/hooks/useLayout';
 
 function useModalFormHost(): FormHost {
   const confirmDiscard = useDiscardConfirmation();
   const [isDirty, setIsDirty] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
+  // Going back while another modal is above this one would close that modal instead.
+  const shouldClose = useIsFocused() && isClosing;
 
   async function cancelForm(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) setIsClosing(true);
@@ -24,8 +26,8 @@ function useModalFormHost(): FormHost {
   usePreventRemove(isDirty && !isClosing, cancelForm);
   // Navigating from an effect runs after the prevention has ended, and once for repeated calls.
   useEffect(() => {
-    if (isClosing) navigateBack();
-  }, [isClosing]);
+    if (shouldClose) navigateBack();
+  }, [shouldClose]);
 
   return { kind: 'modal', closeForm: () => setIsClosing(true), cancelForm, setIsDirty };
 }
@@ -35,6 +37,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useLayoutSize() === 'compact';
+  const isShortWindow = useIsShortWindow();
   const formHost = useModalFormHost();
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
   const safeAreaPadding = {
@@ -43,6 +46,9 @@ export function ModalHost({ children }: { children: ReactNode }): ReactNode {
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+
+  // The screen behind stays mounted, so its search field would keep the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View style={[styles.fill, isCompact && styles.opaque]}>
@@ -56,7 +62,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactNode {
         <View style={[styles.fill, safeAreaPadding, !isCompact && styles.centered]}>
           <View
             onAccessibilityEscape={formHost.cancelForm}
-            style={isCompact ? styles.fill : styles.card}
+            style={isCompact ? styles.fill : [styles.card, isShortWindow && styles.shortCard]}
           >
             <FormHostContext value={formHost}>{children}</FormHostContext>
           </View>
@@ -81,4 +87,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.screenBackground,
     boxShadow: shadows.floating,
   },
+  shortCard: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 }));

@@ -30,27 +30,27 @@ export function AddSheet(props: AddSheetProps): ReactNode {
       label: 'Log time',
       detail: 'Add work you have already done',
       icon: 'time-outline',
-      onPress: () => router.push('/time-entry'),
+      onPress: () => router.navigate('/time-entry'),
     },
     {
       label: 'Expense',
       detail: 'For one project, or shared',
       icon: 'arrow-up',
       tone: 'neutral',
-      onPress: () => router.push('/transaction?type=expense'),
+      onPress: () => router.navigate('/transaction?type=expense'),
     },
     {
       label: 'Income',
       detail: 'Money a project earned',
       icon: 'arrow-down',
       tone: 'positive',
-      onPress: () => router.push('/transaction?type=income'),
+      onPress: () => router.navigate('/transaction?type=income'),
     },
     {
       label: 'Release',
       detail: 'What shipped, and why it mattered',
       icon: 'rocket-outline',
-      onPress: () => router.push('/release'),
+      onPress: () => router.navigate('/release'),
     },
   ];
   return <MenuSheet {...props} title="Add" items={items} />;

@@ -7,21 +7,31 @@ import { Touchable } from '@/components/common/Touchable';
 import { RailTrackerBanner } from '@/components/tracker/TrackerBanner';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useIsShortWindow } from '@/hooks/useLayout';
 
 import { SidePanel } from './SidePanel';
 import { TabItem } from './TabItem';
 import { useSideNavigation } from './useSideNavigation';
 
 const RAIL_WIDTH = 88;
+/** On a phone in landscape, one column would show a single tab above a live tracker. */
+const TWO_COLUMN_RAIL_WIDTH = 160;
 
 export function NavigationRail({ onAdd }: { onAdd: () => void }): ReactNode {
   const styles = useStyles();
   const { destinations, isActivePath, openSection } = useSideNavigation();
+  const hasTwoColumns = useIsShortWindow();
   return (
-    <SidePanel width={RAIL_WIDTH} padding={SPACING.sm} footer={<RailTrackerBanner />}>
-      <View style={styles.brand}>
-        <BrandMark />
-      </View>
+    <SidePanel
+      width={hasTwoColumns ? TWO_COLUMN_RAIL_WIDTH : RAIL_WIDTH}
+      padding={SPACING.sm}
+      footer={<RailTrackerBanner />}
+    >
+      {!hasTwoColumns && (
+        <View style={styles.brand}>
+          <BrandMark />
+        </View>
+      )}
       <Touchable aria-label="Add" onPress={onAdd} style={styles.addButton}>
         <Icon name="add" size={26} color="textOnAccent" />
       </Touchable>
@@ -32,6 +42,7 @@ export function NavigationRail({ onAdd }: { onAdd: () => void }): ReactNode {
             destination={destination}
             isActive={isActivePath(destination.href)}
             onPress={() => openSection(destination.href)}
+            style={{ width: hasTwoColumns ? '50%' : '100%' }}
           />
         ))}
       </View>
@@ -50,5 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.group,
     backgroundColor: colors.accent,
   },
-  tabs: { gap: SPACING.xs },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
 }));

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { createObservable } from '../observable';
+
 /** Errors have their own toaster at the top, where the keyboard cannot cover them. */
 export const ERROR_TOASTER_ID = 'errors';
 
@@ -10,8 +12,11 @@ const LONG_DURATION_MS = 7000;
 
 type ToastId = string | number;
 
+export const errorToastCount = createObservable(0);
+
 export function showErrorToast(title: string, description: string): void {
   AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
+  errorToastCount.setValue(errorToastCount.getValue() + 1);
   toast.error(title, { description, toasterId: ERROR_TOASTER_ID, duration: LONG_DURATION_MS });
 }
 

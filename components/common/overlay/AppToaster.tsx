@@ -1,26 +1,34 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, type ToasterProps } from 'sonner-native';
 
 import { MAX_FONT_SCALE, MAX_FORM_WIDTH, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { ERROR_TOASTER_ID } from '@/utils/feedback/toasts';
+import { ERROR_TOASTER_ID, errorToastCount } from '@/utils/feedback/toasts';
 
 import { Icon } from '../Icon';
+import { toastClearance } from './toastClearance';
 import { WindowOverlay } from './WindowOverlay';
 
-/** Clears the floating tab bar and a form's pinned button. */
-const BOTTOM_OFFSET = 100;
+/** Clears a form's pinned button. */
+const MIN_BOTTOM_OFFSET = 100;
 
 function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
   return <WindowOverlay isModal={false}>{children}</WindowOverlay>;
+}
+
+/** Remounts for each error, so that it is above a sheet that opened since the previous one. */
+function ErrorToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  const errorCount = useSyncExternalStore(errorToastCount.subscribe, errorToastCount.getValue);
+  return <ToastOverlay key={errorCount}>{children}</ToastOverlay>;
 }
 
 export function AppToaster(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const clearance = useSyncExternalStore(toastClearance.subscribe, toastClearance.getValue);
   const marginHorizontal = Math.max(SPACING.lg, (width - MAX_FORM_WIDTH) / 2);
   const toastOptions: ToasterProps['toastOptions'] = {
     style: { ...styles.toast, marginHorizontal },
@@ -44,12 +52,13 @@ export function AppToaster(): ReactNode {
       <Toaster
         {...sharedProps}
         position="bottom-center"
-        offset={insets.bottom + BOTTOM_OFFSET}
+        offset={Math.max(insets.bottom + MIN_BOTTOM_OFFSET, clearance + SPACING.sm)}
         toastOptions={{ ...toastOptions, textContainerStyle: styles.singleLine }}
       />
       <Toaster
         {...sharedProps}
         id={ERROR_TOASTER_ID}
+        ToasterOverlayWrapper={ErrorToastOverlay}
         position="top-center"
         visibleToasts={1}
         toastOptions={toastOptions}
