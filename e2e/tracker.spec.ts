@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 const MINUTE_MS = 60_000;
-const TIMER_BANNER = /\d:\d\d:\d\d/;
+const TIMER_BANNER_LABEL = /\d:\d\d:\d\d/;
 
 test('a timer keeps counting across a reload and is saved to the time log', async ({ app }) => {
   await app.open('/time?scenario=sample');
@@ -11,7 +11,7 @@ test('a timer keeps counting across a reload and is saved to the time log', asyn
   await app.selectOption('Design');
   await app.fillField('Note', 'Elevation profile');
   await app.pressButton('Start timer');
-  const banner = app.getControl('button', TIMER_BANNER);
+  const banner = app.getControl('button', TIMER_BANNER_LABEL);
   await expect(banner).toBeVisible();
 
   await app.advanceClock(90 * MINUTE_MS);
@@ -63,13 +63,27 @@ test('the Deep Work set-up is kept while the distraction picker is open', async 
   await expect(app.getText('90 min')).toBeVisible();
 });
 
+test('Start and Stop need no scrolling with many activities', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/?scenario=extreme');
+  await app.pressButton('Add');
+  await app.pressButton('Deep Work');
+  await expect(app.getControl('button', 'Start Deep Work')).toBeInViewport({ ratio: 1 });
+
+  await app.selectOption('Timer');
+  await app.pressButton('Start timer');
+  await app.pressButton(TIMER_BANNER_LABEL);
+
+  await expect(app.getControl('button', 'Stop')).toBeInViewport({ ratio: 1 });
+});
+
 test('the timer sheet keeps a note through Keep editing and closes on Save', async ({
   app,
   page,
 }) => {
   await app.open('/?scenario=sample');
   await app.pressButton('Start timer for Inkwell');
-  await app.pressButton(TIMER_BANNER);
+  await app.pressButton(TIMER_BANNER_LABEL);
   await app.fillField('Note', 'Footnote parser');
 
   await app.pressButton('Close sheet');

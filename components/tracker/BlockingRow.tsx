@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
@@ -14,23 +15,22 @@ import { useSettings } from '@/hooks/useSettings';
 interface BlockingRowProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  onOpenPicker: () => void;
 }
 
-export function BlockingRow({ isOn, onChange, onOpenPicker }: BlockingRowProps): ReactNode {
+export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { blocker } = useServices();
   const hasSelection = useSettings().distractionSelection !== null;
 
   if (!blocker.isSupported) {
-    return <Notice tone="neutral" message="Blocking apps isn’t available on this device." />;
+    return <Notice tone="neutral" message="App blocking isn’t available on this device." />;
   }
   return (
     <View style={styles.row}>
       <Touchable
         accessibilityHint="Opens the choice of apps to block"
-        onPress={onOpenPicker}
+        onPress={() => router.navigate('/distractions')}
         style={styles.link}
       >
         <IconTile icon="shield-checkmark-outline" />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, type Resolver, useController, useForm, useFormState } from 'react-hook-form';
 
 import { ActivityChips } from '@/components/activities/ActivityChips';
@@ -21,12 +21,12 @@ import type { LiveTimer } from '@/domain/liveTracker';
 import type { RunningTimer } from '@/domain/timeEntry';
 import { createTimerChangesSchema, type TimerChanges } from '@/domain/timer';
 import { useAction } from '@/hooks/useAction';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useQuery } from '@/hooks/useQuery';
 import { discardTimer, editTimer } from '@/services/timer';
 
 import { TimerCard } from './TimerCard';
 import { DISCARD_TIMER_DIALOG } from './trackerDialogs';
+import { useCloseConfirmation } from './useCloseConfirmation';
 
 interface TimerFieldsProps {
   tracker: LiveTimer;
@@ -76,16 +76,15 @@ export function TimerSheet({ request }: { request: SheetRequest<LiveTimer> }): R
   const { timer } = request.input;
   const services = useServices();
   const showDialog = useDialog();
-  const confirmDiscard = useDiscardConfirmation();
   const liveTracker = useLiveTracker();
   const { stopTracker } = useTrackerActions();
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const { control, handleSubmit } = useForm<TimerChanges>({
     mode: 'onChange',
     resolver: createResolver(timer),
     defaultValues: { startMs: timer.startMs, activityId: timer.activityId, note: timer.note },
   });
   const { isDirty } = useFormState({ control });
+  const { isOpen, cancelSheet } = useCloseConfirmation(request, isDirty);
   const isRunning = liveTracker?.kind === 'timer' && liveTracker.timer.id === timer.id;
 
   const saveAction = useAction(
@@ -103,34 +102,23 @@ export function TimerSheet({ request }: { request: SheetRequest<LiveTimer> }): R
     request.close();
   });
 
-  // A swipe has already dismissed the sheet by now, so "Keep editing" presents it again.
-  async function closeSheet(): Promise<void> {
-    setIsConfirmingClose(true);
-    if (!isDirty || (await confirmDiscard())) request.close();
-    else setIsConfirmingClose(false);
-  }
+  const footer = (
+    <Grid columnCount={isDirty ? 2 : 1} gap={SPACING.sm}>
+      <Button
+        label="Stop"
+        icon="stop"
+        variant="tracker"
+        onPress={() => handleSubmit((changes) => saveAction.run(changes, stopTracker))()}
+      />
+      {isDirty && (
+        <Button label="Save" onPress={() => handleSubmit((changes) => saveAction.run(changes))()} />
+      )}
+    </Grid>
+  );
 
   return (
-    <Sheet
-      isOpen={request.isOpen && isRunning && !isConfirmingClose}
-      title="Timer"
-      onClose={closeSheet}
-    >
+    <Sheet isOpen={isOpen && isRunning} title="Timer" footer={footer} onClose={cancelSheet}>
       <TimerFields tracker={request.input} control={control} />
-      <Grid columnCount={isDirty ? 2 : 1} gap={SPACING.sm}>
-        <Button
-          label="Stop"
-          icon="stop"
-          variant="tracker"
-          onPress={() => handleSubmit((changes) => saveAction.run(changes, stopTracker))()}
-        />
-        {isDirty && (
-          <Button
-            label="Save"
-            onPress={() => handleSubmit((changes) => saveAction.run(changes))()}
-          />
-        )}
-      </Grid>
       <TextButton label="Discard timer" color="negative" onPress={discardAction.run} />
     </Sheet>
   );

@@ -18,7 +18,7 @@ const MIN_FULL_BANNER_WIDTH = 360;
 const TEXT_PROPS = { color: 'trackerText', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
 const MUTED_TEXT_PROPS = { ...TEXT_PROPS, color: 'trackerTextMuted' } as const;
 
-/** A session's clock counts down, so its elapsed time stands beside the cost. */
+/** A session's clock counts down, so its text also has the elapsed time. */
 function formatProgress(tracker: LiveTracker, cost: string, duration: string): string {
   if (tracker.kind === 'timer') return `${cost} so far`;
   const isPaused = tracker.session.state === 'paused';

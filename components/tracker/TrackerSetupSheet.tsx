@@ -1,44 +1,60 @@
-import { router, usePathname } from 'expo-router';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 
+import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Sheet } from '@/components/common/overlay/Sheet';
 import { QueryView } from '@/components/common/QueryView';
+import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
 import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useServices } from '@/contexts/ServicesContext';
 import type { RunStartFlow, SheetRequest } from '@/contexts/TrackerSheetsContext';
-import { loadTrackerChoices, type TrackerChoices } from '@/database/trackerChoices';
-import type { TrackerSetup } from '@/domain/liveTracker';
+import { loadTrackerChoices } from '@/database/trackerChoices';
+import { DEFAULT_PLANNED_MINUTES } from '@/domain/deepWork';
+import { type TrackerSetup, trackerSetupSchema } from '@/domain/liveTracker';
+import { useAction } from '@/hooks/useAction';
 import { useQuery } from '@/hooks/useQuery';
 import { startSession } from '@/services/deepWork';
 import { startTimer } from '@/services/timer';
 
-import { TrackerSetupForm } from './TrackerSetupForm';
+import { TrackerSetupFields } from './TrackerSetupFields';
+import { useCloseConfirmation } from './useCloseConfirmation';
 
-type SetupContentProps = Omit<ComponentProps<typeof TrackerSetupForm>, keyof TrackerChoices>;
+const DEFAULT_SETUP: TrackerSetup = {
+  mode: 'timer',
+  projectId: '',
+  activityId: '',
+  note: '',
+  plannedMinutes: DEFAULT_PLANNED_MINUTES,
+  blockingRequested: true,
+};
+
+interface SetupContentProps {
+  control: Control<TrackerSetup>;
+  firstProjectId: string | null;
+}
 
 interface TrackerSetupSheetProps {
   request: SheetRequest<Partial<TrackerSetup>>;
   runStartFlow: RunStartFlow;
 }
 
-function SetupContent(props: SetupContentProps): ReactNode {
-  const query = useQuery(loadTrackerChoices, props.initialSetup.projectId ?? null);
+/** A child of the sheet, so that its query runs only while the sheet is open. */
+function SetupContent({ control, firstProjectId }: SetupContentProps): ReactNode {
+  const query = useQuery(loadTrackerChoices, firstProjectId);
   return (
     <QueryView query={query} skeletonHeights={[44, 148, 66, 52]}>
       {(choices) =>
         choices.projects.length > 0 ? (
-          <TrackerSetupForm {...choices} {...props} />
+          <TrackerSetupFields {...choices} control={control} />
         ) : (
           <EmptyState
             icon="folder-open-outline"
-            title="No active projects"
-            message="Time is tracked per project, so you need one first."
-            action={{
-              label: 'Create a project',
-              icon: 'add',
-              onPress: () => router.navigate('/project'),
-            }}
+            title="Create a project first"
+            message="Time is tracked per project."
+            action={NEW_PROJECT_ACTION}
           />
         )
       }
@@ -47,17 +63,17 @@ function SetupContent(props: SetupContentProps): ReactNode {
 }
 
 export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetProps): ReactNode {
+  const { projectId: requestedProjectId, ...initialSetup } = request.input;
   const services = useServices();
   const pathname = usePathname();
   const [originPathname] = useState(pathname);
-  const [savedSetup, setSavedSetup] = useState(request.input);
-  // A sheet is drawn above modal routes, so it is hidden while a route that it opened is shown.
-  const isOpen = request.isOpen && pathname === originPathname;
-
-  function openPicker(setup: TrackerSetup): void {
-    setSavedSetup(setup);
-    router.navigate('/distractions');
-  }
+  const { control, handleSubmit } = useForm<TrackerSetup>({
+    resolver: zodResolver(trackerSetupSchema),
+    defaultValues: { ...DEFAULT_SETUP, ...initialSetup },
+  });
+  const [mode, projectId, note] = useWatch({ control, name: ['mode', 'projectId', 'note'] });
+  const isTimer = mode === 'timer';
+  const { isOpen, cancelSheet } = useCloseConfirmation(request, isTimer && note !== '');
 
   async function startTracker(setup: TrackerSetup): Promise<void> {
     if (setup.mode === 'timer') await startTimer(services, setup);
@@ -65,13 +81,29 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
     request.close();
   }
 
+  const startAction = useAction(
+    `Couldn’t start ${isTimer ? 'the timer' : 'Deep Work'}`,
+    (setup: TrackerSetup) => runStartFlow(() => startTracker(setup)),
+  );
+
+  const startButton = (
+    <Button
+      label={isTimer ? 'Start timer' : 'Start Deep Work'}
+      icon={isTimer ? 'play' : 'flash'}
+      isBusy={!isTimer && startAction.isPending}
+      onPress={() => handleSubmit((setup) => startAction.run(setup))()}
+    />
+  );
+
   return (
-    <Sheet isOpen={isOpen} title="Track time" onClose={request.close}>
-      <SetupContent
-        initialSetup={savedSetup}
-        onStart={(setup) => runStartFlow(() => startTracker(setup))}
-        onOpenPicker={openPicker}
-      />
+    <Sheet
+      // A sheet is drawn above modal routes, so it is hidden while a route that it opened is shown.
+      isOpen={isOpen && pathname === originPathname}
+      title="Track time"
+      footer={projectId === '' ? undefined : startButton}
+      onClose={cancelSheet}
+    >
+      <SetupContent control={control} firstProjectId={requestedProjectId ?? null} />
     </Sheet>
   );
 }

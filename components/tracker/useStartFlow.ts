@@ -2,7 +2,7 @@ import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { RunStartFlow } from '@/contexts/TrackerSheetsContext';
 import { findLiveTracker } from '@/database/liveTracker';
-import { requestAlertPermission } from '@/services/requestAlertPermission';
+import { requestAlertPermission } from '@/services/alertPermission';
 import { playHaptic } from '@/utils/feedback/haptics';
 
 import { createSwitchDialog } from './trackerDialogs';

@@ -146,6 +146,17 @@ describe('Track time sheet', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Pricing');
   });
 
+  test('keeps a typed note when the user cancels closing it', async () => {
+    await renderTrackerApp();
+    await openTrackerSheet('Start timer');
+    await fillField('Note', 'Pricing');
+
+    await pressButton('Close sheet');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Pricing');
+  });
+
   test('closes without waiting for the notification permission', async () => {
     const { notifier } = await renderTrackerApp({ records: HISTORY });
     const request = jest.spyOn(notifier, 'requestPermission');
@@ -159,10 +170,10 @@ describe('Track time sheet', () => {
   });
 
   test('leads to the project form and back when no project is active', async () => {
-    await renderTrackerApp({ url: '/time', records: { projects: [] } });
+    await renderTrackerApp({ url: '/insights', records: { projects: [] } });
     await openTrackerSheet('Start timer');
 
-    await pressButton('Create a project');
+    await pressButton('New project');
     await fillField('Name', 'Pingbird');
     await pressButton('Save project');
 
@@ -217,7 +228,7 @@ describe('Track time sheet', () => {
 
     await openTrackerSheet('Deep Work');
 
-    expect(screen.getByText('Blocking apps isn’t available on this device.')).toBeOnTheScreen();
+    expect(screen.getByText('App blocking isn’t available on this device.')).toBeOnTheScreen();
     expect(screen.queryByRole('switch')).toBeNull();
   });
 });

@@ -1,9 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
+import { type Control, useController } from 'react-hook-form';
 
 import { ActivityChips } from '@/components/activities/ActivityChips';
-import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FieldError } from '@/components/common/FieldError';
@@ -12,9 +10,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormTextField } from '@/components/form/FormTextField';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import type { TrackableProject, TrackerChoices } from '@/database/trackerChoices';
-import { DEFAULT_PLANNED_MINUTES } from '@/domain/deepWork';
-import { type TrackerSetup, trackerSetupSchema } from '@/domain/liveTracker';
-import { useAction } from '@/hooks/useAction';
+import type { TrackerSetup } from '@/domain/liveTracker';
 
 import { BlockingRow } from './BlockingRow';
 import { DurationStepper } from './DurationStepper';
@@ -24,31 +20,16 @@ const MODE_OPTIONS = [
   { value: 'deepWork', label: 'Deep Work' },
 ] as const;
 
-interface TrackerSetupFormProps extends TrackerChoices {
-  /** The first of `projects` is always the initial project. */
-  initialSetup: Partial<TrackerSetup>;
-  onStart: (setup: TrackerSetup) => Promise<void>;
-  onOpenPicker: (setup: TrackerSetup) => void;
+interface TrackerSetupFieldsProps extends TrackerChoices {
+  control: Control<TrackerSetup>;
 }
 
-export function TrackerSetupForm({
+/** Selects the first of `projects` if the form has no project yet. */
+export function TrackerSetupFields({
   projects,
   activities,
-  initialSetup,
-  onStart,
-  onOpenPicker,
-}: TrackerSetupFormProps): ReactNode {
-  const { control, getValues, handleSubmit } = useForm<TrackerSetup>({
-    resolver: zodResolver(trackerSetupSchema),
-    defaultValues: {
-      activityId: projects[0]?.lastActivityId ?? '',
-      note: '',
-      plannedMinutes: DEFAULT_PLANNED_MINUTES,
-      blockingRequested: true,
-      ...initialSetup,
-      projectId: projects[0]?.id,
-    },
-  });
+  control,
+}: TrackerSetupFieldsProps): ReactNode {
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: projectId } = useController({ control, name: 'projectId' });
   const { field: activityId, fieldState: activityState } = useController({
@@ -57,8 +38,6 @@ export function TrackerSetupForm({
   });
   const { field: plannedMinutes } = useController({ control, name: 'plannedMinutes' });
   const { field: blockingRequested } = useController({ control, name: 'blockingRequested' });
-  const isTimer = mode.value === 'timer';
-  const startAction = useAction(`Couldn’t start ${isTimer ? 'the timer' : 'Deep Work'}`, onStart);
 
   function selectProject({ id, lastActivityId }: TrackableProject): void {
     projectId.onChange(id);
@@ -70,6 +49,11 @@ export function TrackerSetupForm({
     // Marks the field as touched, so that it no longer follows the project.
     activityId.onBlur();
   }
+
+  const selectInitialProject = useEffectEvent(() => {
+    if (projectId.value === '' && projects[0]) selectProject(projects[0]);
+  });
+  useLayoutEffect(() => selectInitialProject(), []);
 
   return (
     <>
@@ -91,10 +75,11 @@ export function TrackerSetupForm({
           />
         ))}
       </ChipRow>
-      <SectionHeader title="Activity" />
+      <SectionHeader title="Activity">
+        <FieldError message={activityState.error?.message} />
+      </SectionHeader>
       <ActivityChips activities={activities} value={activityId.value} onChange={selectActivity} />
-      <FieldError message={activityState.error?.message} />
-      {isTimer ? (
+      {mode.value === 'timer' ? (
         <FormTextField
           control={control}
           name="note"
@@ -106,19 +91,9 @@ export function TrackerSetupForm({
       ) : (
         <>
           <DurationStepper minutes={plannedMinutes.value} onChange={plannedMinutes.onChange} />
-          <BlockingRow
-            isOn={blockingRequested.value}
-            onChange={blockingRequested.onChange}
-            onOpenPicker={() => onOpenPicker(getValues())}
-          />
+          <BlockingRow isOn={blockingRequested.value} onChange={blockingRequested.onChange} />
         </>
       )}
-      <Button
-        label={isTimer ? 'Start timer' : 'Start Deep Work'}
-        icon={isTimer ? 'play' : 'flash'}
-        isBusy={!isTimer && startAction.isPending}
-        onPress={() => handleSubmit((setup) => startAction.run(setup))()}
-      />
     </>
   );
 }
