@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { IconButton } from './IconButton';
@@ -26,11 +28,14 @@ export function SearchableHeader({
   children,
 }: SearchableHeaderProps): ReactNode {
   const search = useDisclosure();
+  const isFocused = useIsFocused();
 
   function cancelSearch(): void {
     onChangeSearchText('');
     search.close();
   }
+
+  useBackHandler(cancelSearch, search.isOpen && isFocused);
 
   if (!search.isOpen) {
     return (

@@ -24,11 +24,6 @@ interface SplitViewProps<Target> {
   children: ReactNode;
 }
 
-function BackInterceptor({ onBack }: { onBack: () => void }): null {
-  useBackHandler(onBack);
-  return null;
-}
-
 /**
  * Shows an editor beside a list on wide windows. If the window narrows while the editor is open,
  * the editor replaces the list, so that what was typed remains.
@@ -45,11 +40,11 @@ export function SplitView<Target>({
   const paddingBottom = Math.max(insets.bottom, use(TabBarHeightContext), SPACING.lg);
   const isFocused = useIsFocused();
   const isEditing = target !== null;
+  useBackHandler(formHost.cancelForm, isEditing && isFocused);
 
   return (
     <View style={styles.row}>
       <View style={isEditing && !isWide ? styles.hidden : styles.fill}>{children}</View>
-      {isEditing && isFocused && <BackInterceptor onBack={formHost.cancelForm} />}
       {(isEditing || (isWide && placeholder !== null)) && (
         <View style={isWide ? styles.pane : styles.fill}>
           <Screen>
