@@ -18,7 +18,7 @@ beforeEach(async () => {
   });
   const project = buildProject();
   const activity = buildActivity();
-  const timeEntries = [buildTimeEntry({ projectId: project.id, activityId: activity.id })];
+  const timeEntries = [buildTimeEntry(project, activity)];
   await renderApp({
     url: '/time',
     records: { projects: [project], activities: [activity], timeEntries },

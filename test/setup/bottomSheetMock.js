@@ -1,5 +1,6 @@
 const libraryMock = require('@gorhom/bottom-sheet/mock');
 const { useImperativeHandle, useState } = require('react');
+const { View } = require('react-native');
 
 /**
  * The library's mock always renders its children. This one opens and closes. Setting
@@ -18,7 +19,7 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <View>{children}</View> : null;
 }
 
 module.exports = { ...libraryMock, BottomSheetModal };
