@@ -2,6 +2,7 @@ import type { Activity } from '@/domain/activity';
 import { normalizeName } from '@/domain/text';
 import type { SqlParameters, SqlReader, SqlWriter } from '@/types/database';
 
+import { SESSION_HAS_ENDED } from './deepWorkSessions';
 import { deleteRows, insertRows, type Row, updateRow } from './rows';
 
 function convertToRow(activity: Activity): Row {
@@ -50,7 +51,7 @@ export function updateActivity(writer: SqlWriter, activity: Activity): Promise<v
 export async function deleteActivities(writer: SqlWriter, ids: string[]): Promise<void> {
   await writer.run(
     `DELETE FROM deep_work_sessions
-     WHERE state IN ('completed', 'ended_early') AND activity_id IN (SELECT value FROM json_each(?))`,
+     WHERE ${SESSION_HAS_ENDED} AND activity_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
   await deleteRows(writer, 'activities', ids);

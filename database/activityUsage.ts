@@ -3,6 +3,7 @@ import type { SqlReader } from '@/types/database';
 import { indexById } from '@/utils/collections';
 
 import { listActivities } from './activities';
+import { SESSION_IS_LIVE } from './deepWorkSessions';
 
 export interface ActivityUsage extends Activity {
   /** Time entries that use the activity. A live tracker counts as one. */
@@ -15,7 +16,7 @@ export async function listActivityUsage(reader: SqlReader): Promise<ActivityUsag
     `SELECT id,
        (SELECT count(*) FROM time_entries WHERE activity_id = activities.id) +
        (SELECT count(*) FROM deep_work_sessions
-        WHERE state IN ('running', 'paused') AND activity_id = activities.id) AS entryCount
+        WHERE ${SESSION_IS_LIVE} AND activity_id = activities.id) AS entryCount
      FROM activities`,
   );
   const countsById = indexById(counts);

@@ -1,6 +1,5 @@
-import { getDayStart } from '@/domain/calendarDate';
 import type { MoneyExportRecord, TimeExportRecord } from '@/domain/csv/exportFormat';
-import type { DateRange } from '@/domain/dateRange';
+import { type DateRange, getRangeBounds } from '@/domain/dateRange';
 import type { SqlParameters, SqlReader } from '@/types/database';
 
 import { getPeriodRange, type PeriodQuery } from './reports/periodRange';
@@ -26,11 +25,12 @@ const ENTRIES_IN_RANGE =
   'time_entries WHERE end_ms IS NOT NULL AND start_ms >= $startMs AND start_ms < $endMs';
 const DATE_IN_RANGE = 'date BETWEEN $startDate AND $endDate';
 
-function getInstantBounds({ startDate, endDate }: DateRange): SqlParameters {
-  return { $startMs: getDayStart(startDate).getTime(), $endMs: getDayStart(endDate, 1).getTime() };
+function getInstantParameters(range: DateRange): SqlParameters {
+  const { startMs, endMs } = getRangeBounds(range);
+  return { $startMs: startMs, $endMs: endMs };
 }
 
-function getDateBounds({ startDate, endDate }: DateRange): SqlParameters {
+function getDateParameters({ startDate, endDate }: DateRange): SqlParameters {
   return { $startDate: startDate, $endDate: endDate };
 }
 
@@ -50,7 +50,7 @@ export async function loadExportSummary(
          total(amount_minor) FILTER (WHERE type = 'expense') AS expenseMinor
        FROM allocations WHERE type IN ('expense', 'income') AND ${DATE_IN_RANGE}
      )`,
-    { ...getInstantBounds(range), ...getDateBounds(range) },
+    { ...getInstantParameters(range), ...getDateParameters(range) },
   );
   if (!sums) throw new Error('The export summary query returned no row');
   return { ...sums, range };
@@ -63,7 +63,7 @@ export async function loadExportSummary(
 export async function listEntryRowIds(reader: SqlReader, range: DateRange): Promise<number[]> {
   const rows = await reader.getAll<{ rowId: number }>(
     `SELECT rowid AS rowId FROM ${ENTRIES_IN_RANGE} ORDER BY start_ms`,
-    getInstantBounds(range),
+    getInstantParameters(range),
   );
   return rows.map((row) => row.rowId);
 }
@@ -75,7 +75,7 @@ export async function listTransactionRowIds(
 ): Promise<number[]> {
   const rows = await reader.getAll<{ rowId: number }>(
     `SELECT rowid AS rowId FROM transactions WHERE ${DATE_IN_RANGE} ORDER BY date, created_at_ms, id`,
-    getDateBounds(range),
+    getDateParameters(range),
   );
   return rows.map((row) => row.rowId);
 }

@@ -6,7 +6,8 @@ import { insertRows, type Row, updateRow } from './rows';
 type BooleanField = 'blockingRequested' | 'blockingApplied';
 type SelectedSession = Omit<DeepWorkSession, BooleanField> & Record<BooleanField, number>;
 
-const IS_LIVE = "state IN ('running', 'paused')";
+export const SESSION_IS_LIVE = "state IN ('running', 'paused')";
+export const SESSION_HAS_ENDED = "state IN ('completed', 'ended_early')";
 
 function convertToRow(session: DeepWorkSession): Row {
   return {
@@ -44,7 +45,7 @@ async function selectSessions(
 }
 
 export function listEndedSessions(reader: SqlReader): Promise<DeepWorkSession[]> {
-  return selectSessions(reader, "state IN ('completed', 'ended_early')");
+  return selectSessions(reader, SESSION_HAS_ENDED);
 }
 
 export async function findSession(reader: SqlReader, id: string): Promise<DeepWorkSession | null> {
@@ -53,7 +54,7 @@ export async function findSession(reader: SqlReader, id: string): Promise<DeepWo
 }
 
 export async function findLiveSession(reader: SqlReader): Promise<DeepWorkSession | null> {
-  const [session] = await selectSessions(reader, IS_LIVE);
+  const [session] = await selectSessions(reader, SESSION_IS_LIVE);
   return session ?? null;
 }
 
@@ -78,5 +79,5 @@ export async function updateBlockingApplied(
 
 /** Does nothing if the session has ended. */
 export async function deleteLiveSession(writer: SqlWriter, id: string): Promise<void> {
-  await writer.run(`DELETE FROM deep_work_sessions WHERE id = ? AND ${IS_LIVE}`, [id]);
+  await writer.run(`DELETE FROM deep_work_sessions WHERE id = ? AND ${SESSION_IS_LIVE}`, [id]);
 }

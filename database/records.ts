@@ -4,7 +4,7 @@ import type { Records } from '@/domain/records';
 import type { SqlReader, SqlWriter } from '@/types/database';
 
 import { insertActivities } from './activities';
-import { insertSessions } from './deepWorkSessions';
+import { insertSessions, SESSION_HAS_ENDED } from './deepWorkSessions';
 import { insertProjects } from './projects';
 import { insertRecurringRules } from './recurringRules';
 import { insertReleases } from './releases';
@@ -58,8 +58,7 @@ export async function countStoredRecords(reader: SqlReader): Promise<RecordCount
     `SELECT
        (SELECT count(*) FROM projects) AS projects,
        (SELECT count(*) FROM activities) AS activities,
-       (SELECT count(*) FROM deep_work_sessions
-        WHERE state IN ('completed', 'ended_early')) AS deepWorkSessions,
+       (SELECT count(*) FROM deep_work_sessions WHERE ${SESSION_HAS_ENDED}) AS deepWorkSessions,
        (SELECT count(*) FROM completed_time_entries) AS timeEntries,
        (SELECT count(*) FROM recurring_rules) AS recurringRules,
        (SELECT count(*) FROM transactions) AS transactions,

@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { TimeEntry } from '@/domain/timeEntry';
+import { startTimer } from '@/services/timer';
 import { setTimeZone } from '@/test/clock';
+import { countStatements } from '@/test/statements';
 import { createTestContext } from '@/test/testContext';
 import {
   ARCHIVED_ACTIVITY,
@@ -43,13 +45,10 @@ describe('paging', () => {
       buildEntryAt(`2027-01-0${index + 1}T23:30`),
     );
     const context = await createTestContext(buildLogOptions(entries));
-    async function countStatements(limit: number) {
-      const initialCount = context.databaseDriver.statements.length;
-      await readLogPage(context, {}, limit);
-      return context.databaseDriver.statements.length - initialCount;
-    }
+    const countPageStatements = (limit: number) =>
+      countStatements(context, () => readLogPage(context, {}, limit));
 
-    expect(await countStatements(9)).toBe(await countStatements(1));
+    expect(await countPageStatements(9)).toBe(await countPageStatements(1));
   });
 });
 
@@ -73,13 +72,7 @@ describe('days', () => {
   test('a running timer is not listed, totalled or marked as an overlap', async () => {
     const entry = buildEntryAt('2027-01-21T15:00');
     const context = await createTestContext(buildLogOptions([entry]));
-    await context.database.write((writer) =>
-      writer.run(
-        `INSERT INTO time_entries (id, project_id, activity_id, start_ms, source, note, note_key)
-         VALUES ('running', ?, ?, ?, 'timer', '', '')`,
-        [INKWELL.id, CODING.id, Date.now()],
-      ),
-    );
+    await startTimer(context, { projectId: INKWELL.id, activityId: CODING.id, note: '' });
 
     expect(await readLogPage(context)).toMatchObject([
       { id: entry.id, dayDurationMs: HOUR_MS, hasOverlap: false },

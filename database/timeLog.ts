@@ -1,17 +1,14 @@
-import { getCalendarDate, getDayStart } from '@/domain/calendarDate';
+import { getCalendarDate } from '@/domain/calendarDate';
+import { getDayRange, getRangeBounds } from '@/domain/dateRange';
 import type { Project } from '@/domain/project';
 import type { TimeEntry } from '@/domain/timeEntry';
 import type { SqlReader } from '@/types/database';
 import type { PageRequest } from '@/types/paging';
 
+import { type Condition, joinConditions } from './conditions';
 import { sumTimeByBucket } from './reports/timeSums';
 import { TIME_ENTRY_COLUMNS } from './timeEntries';
-import {
-  buildFilterCondition,
-  type EntryCondition,
-  joinConditions,
-  type TimeLogFilter,
-} from './timeLogConditions';
+import { buildFilterCondition, type TimeLogFilter } from './timeLogConditions';
 import { buildOverlapSql } from './timeOverlaps';
 
 interface SelectedEntry extends TimeEntry {
@@ -34,7 +31,7 @@ export interface TimeLogItem extends Omit<SelectedEntry, 'hasOverlap'> {
 
 function selectEntries(
   reader: SqlReader,
-  condition: EntryCondition,
+  condition: Condition,
   limit: number,
 ): Promise<SelectedEntry[]> {
   // CROSS JOIN keeps the entries as the outer loop, so that an index supplies the order.
@@ -50,34 +47,34 @@ function selectEntries(
      CROSS JOIN projects AS project ON project.id = entry.project_id
      CROSS JOIN activities AS activity ON activity.id = entry.activity_id
      WHERE ${condition.sql}
-     ORDER BY entry.start_ms DESC, entry.id DESC LIMIT ?`,
-    [...condition.parameters, limit],
+     ORDER BY entry.start_ms DESC, entry.id DESC LIMIT $limit`,
+    { ...condition.parameters, $limit: limit },
   );
 }
 
-function buildCursorCondition({ startMs, id }: TimeLogItem): EntryCondition {
-  return { sql: '(entry.start_ms, entry.id) < (?, ?)', parameters: [startMs, id] };
+function buildCursorCondition({ startMs, id }: TimeLogItem): Condition {
+  return {
+    sql: '(entry.start_ms, entry.id) < ($cursorStartMs, $cursorId)',
+    parameters: { $cursorStartMs: startMs, $cursorId: id },
+  };
 }
 
 /** Sums the whole duration of the entries that start on each date, on this page or another. */
 function sumListedEntries(
   reader: SqlReader,
   dates: string[],
-  condition: EntryCondition,
+  condition: Condition,
 ): Promise<{ durationMs: number }[]> {
-  const spansMs = dates.map((date) => [
-    getDayStart(date).getTime(),
-    getDayStart(date, 1).getTime(),
-  ]);
+  const dayBounds = dates.map(getDayRange).map(getRangeBounds);
   return reader.getAll(
     `SELECT (
        SELECT sum(entry.end_ms - entry.start_ms - entry.paused_ms)
        FROM completed_time_entries AS entry
-       WHERE entry.start_ms >= day.value ->> 0 AND entry.start_ms < day.value ->> 1
+       WHERE entry.start_ms >= day.value ->> 'startMs' AND entry.start_ms < day.value ->> 'endMs'
          AND ${condition.sql}
      ) AS durationMs
-     FROM json_each(?) AS day ORDER BY day.key`,
-    [...condition.parameters, JSON.stringify(spansMs)],
+     FROM json_each($dayBounds) AS day ORDER BY day.key`,
+    { ...condition.parameters, $dayBounds: JSON.stringify(dayBounds) },
   );
 }
 
@@ -86,10 +83,10 @@ async function loadDayDurations(
   reader: SqlReader,
   listedDates: string[],
   { projectId, activityId, range, searchText }: TimeLogFilter,
-  condition: EntryCondition,
+  condition: Condition,
 ): Promise<Map<string, number>> {
   const dates = [...new Set(listedDates)].filter((date) => !range || date >= range.startDate);
-  const buckets = dates.map((date) => ({ startDate: date, endDate: date }));
+  const buckets = dates.map(getDayRange);
   const totals =
     searchText.trim() === ''
       ? await sumTimeByBucket(reader, { buckets, projectId, activityId })

@@ -1,10 +1,10 @@
 import { MAX_ENTRY_SPAN_MS } from '@/constants/limits';
-import { getDayStart } from '@/domain/calendarDate';
-import type { DateRange } from '@/domain/dateRange';
+import { type DateRange, getRangeBounds } from '@/domain/dateRange';
 import { normalizeSearchText } from '@/domain/text';
-import type { SqlReader, SqlValue } from '@/types/database';
+import type { SqlReader } from '@/types/database';
 
 import { listActivities } from './activities';
+import { type Condition, findMatchingIdsJson, joinConditions } from './conditions';
 import { listProjects } from './projects';
 
 export interface TimeLogFilter {
@@ -16,64 +16,58 @@ export interface TimeLogFilter {
   searchText: string;
 }
 
-/** A SQL condition on the alias `entry`, with the values of its `?` placeholders. */
-export interface EntryCondition {
-  sql: string;
-  parameters: SqlValue[];
-}
+type IdColumn = 'project_id' | 'activity_id';
 
-export function joinConditions(
-  conditions: EntryCondition[],
-  operator: 'AND' | 'OR',
-): EntryCondition {
+function buildNameCondition(column: IdColumn, idsJson: string | null): Condition | null {
+  if (idsJson === null) return null;
   return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(` ${operator} `) || 'TRUE',
-    parameters: conditions.flatMap(({ parameters }) => parameters),
+    sql: `entry.${column} IN (SELECT value FROM json_each($${column}s))`,
+    parameters: { [`$${column}s`]: idsJson },
   };
 }
 
-/** Returns no condition when no name matches, which saves a comparison for every entry. */
-function buildNameConditions(
-  column: 'project_id' | 'activity_id',
-  records: { id: string; name: string }[],
-  searchKey: string,
-): EntryCondition[] {
-  const ids = records
-    .filter(({ name }) => normalizeSearchText(name).includes(searchKey))
-    .map(({ id }) => id);
-  if (ids.length === 0) return [];
-  const sql = `entry.${column} IN (SELECT value FROM json_each(?))`;
-  return [{ sql, parameters: [JSON.stringify(ids)] }];
-}
-
-async function buildSearchCondition(reader: SqlReader, searchKey: string): Promise<EntryCondition> {
+async function buildSearchCondition(
+  reader: SqlReader,
+  searchText: string,
+): Promise<Condition | null> {
+  const searchKey = normalizeSearchText(searchText);
+  if (searchKey === '') return null;
+  const projectIdsJson = findMatchingIdsJson(await listProjects(reader), searchKey);
+  const activityIdsJson = findMatchingIdsJson(await listActivities(reader), searchKey);
   return joinConditions(
     [
-      { sql: 'instr(entry.note_key, ?) > 0', parameters: [searchKey] },
-      ...buildNameConditions('project_id', await listProjects(reader), searchKey),
-      ...buildNameConditions('activity_id', await listActivities(reader), searchKey),
+      { sql: 'instr(entry.note_key, $searchKey) > 0', parameters: { $searchKey: searchKey } },
+      buildNameCondition('project_id', projectIdsJson),
+      buildNameCondition('activity_id', activityIdsJson),
     ],
     'OR',
   );
 }
 
-function buildRangeCondition({ startDate, endDate }: DateRange): EntryCondition {
-  const startMs = getDayStart(startDate).getTime();
+function buildIdCondition(column: IdColumn, id: string | null): Condition | null {
+  return id ? { sql: `entry.${column} = $${column}`, parameters: { [`$${column}`]: id } } : null;
+}
+
+function buildRangeCondition(range: DateRange): Condition {
+  const { startMs, endMs } = getRangeBounds(range);
   return {
-    sql: 'entry.start_ms > ? AND entry.start_ms < ? AND entry.end_ms > ?',
-    parameters: [startMs - MAX_ENTRY_SPAN_MS, getDayStart(endDate, 1).getTime(), startMs],
+    sql: 'entry.start_ms > $minStartMs AND entry.start_ms < $endMs AND entry.end_ms > $startMs',
+    parameters: { $minStartMs: startMs - MAX_ENTRY_SPAN_MS, $startMs: startMs, $endMs: endMs },
   };
 }
 
+/** Returns a condition on the alias `entry`. */
 export async function buildFilterCondition(
   reader: SqlReader,
   { projectId, activityId, range, searchText }: TimeLogFilter,
-): Promise<EntryCondition> {
-  const searchKey = normalizeSearchText(searchText);
-  const conditions: EntryCondition[] = [];
-  if (searchKey !== '') conditions.push(await buildSearchCondition(reader, searchKey));
-  if (projectId) conditions.push({ sql: 'entry.project_id = ?', parameters: [projectId] });
-  if (activityId) conditions.push({ sql: 'entry.activity_id = ?', parameters: [activityId] });
-  if (range) conditions.push(buildRangeCondition(range));
-  return joinConditions(conditions, 'AND');
+): Promise<Condition> {
+  return joinConditions(
+    [
+      await buildSearchCondition(reader, searchText),
+      buildIdCondition('project_id', projectId),
+      buildIdCondition('activity_id', activityId),
+      range && buildRangeCondition(range),
+    ],
+    'AND',
+  );
 }

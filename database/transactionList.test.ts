@@ -1,5 +1,6 @@
 import type { Transaction } from '@/domain/transaction';
 import { buildProject, buildRecurringRule, buildTransaction } from '@/test/builders';
+import { countStatements } from '@/test/statements';
 import { createTestContext, type TestContext } from '@/test/testContext';
 
 import {
@@ -117,12 +118,9 @@ describe('paging', () => {
 
   test('runs the same number of statements for any page size', async () => {
     const context = await createContext(tiedTransactions);
-    const { statements } = context.databaseDriver;
-    async function countStatements(limit: number) {
-      const initialCount = statements.length;
-      await loadPage(context, {}, limit);
-      return statements.length - initialCount;
-    }
-    expect(await countStatements(30)).toBe(await countStatements(1));
+    const countPageStatements = (limit: number) =>
+      countStatements(context, () => loadPage(context, {}, limit));
+
+    expect(await countPageStatements(30)).toBe(await countPageStatements(1));
   });
 });

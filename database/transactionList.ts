@@ -4,10 +4,11 @@ import type { Project } from '@/domain/project';
 import type { Frequency } from '@/domain/recurringRule';
 import { normalizeSearchText } from '@/domain/text';
 import type { Transaction, TransactionType } from '@/domain/transaction';
-import type { SqlReader, SqlValue } from '@/types/database';
+import type { SqlReader } from '@/types/database';
 import type { PageRequest } from '@/types/paging';
 import { indexById } from '@/utils/collections';
 
+import { type Condition, findMatchingIdsJson, joinConditions } from './conditions';
 import { listProjects } from './projects';
 import { listRecurringRules } from './recurringRules';
 import { selectTransactions } from './transactions';
@@ -37,21 +38,7 @@ export interface TransactionListItem extends Transaction {
   dayTotalMinor: number;
 }
 
-/** In `sql`, a unary plus keeps SQLite from choosing a slower index by that column. */
-interface Condition {
-  sql: string;
-  parameters: Record<`$${string}`, SqlValue>;
-}
-
-function combineConditions(conditions: (Condition | null)[], operator: 'AND' | 'OR'): Condition {
-  const operands = conditions.filter((condition) => condition !== null);
-  return {
-    sql: operands.map(({ sql }) => `(${sql})`).join(` ${operator} `) || 'true',
-    parameters: Object.fromEntries(
-      operands.flatMap(({ parameters }) => Object.entries(parameters)),
-    ),
-  };
-}
+// A unary plus keeps SQLite from choosing a slower index by that column.
 
 function buildSearchCondition(searchText: string, projects: Project[]): Condition | null {
   const searchKey = normalizeSearchText(searchText);
@@ -60,16 +47,14 @@ function buildSearchCondition(searchText: string, projects: Project[]): Conditio
     sql: 'instr(note_key, $searchKey) OR instr(category_key, $searchKey)',
     parameters: { $searchKey: searchKey },
   };
-  const matchingIds = projects
-    .filter((project) => normalizeSearchText(project.name).includes(searchKey))
-    .map((project) => project.id);
-  if (matchingIds.length === 0) return textCondition;
+  const matchingIdsJson = findMatchingIdsJson(projects, searchKey);
+  if (matchingIdsJson === null) return textCondition;
   const projectCondition = {
     sql: `EXISTS (SELECT 1 FROM allocations WHERE transaction_id = transactions.id
       AND +project_id IN (SELECT value FROM json_each($matchingIds)))`,
-    parameters: { $matchingIds: JSON.stringify(matchingIds) },
+    parameters: { $matchingIds: matchingIdsJson },
   };
-  return combineConditions([textCondition, projectCondition], 'OR');
+  return joinConditions([textCondition, projectCondition], 'OR');
 }
 
 function buildFilterCondition(filter: TransactionFilter, projects: Project[]): Condition {
@@ -78,7 +63,7 @@ function buildFilterCondition(filter: TransactionFilter, projects: Project[]): C
     sql: 'id IN (SELECT transaction_id FROM allocations WHERE project_id = $projectId)',
     parameters: { $projectId: projectId },
   };
-  return combineConditions(
+  return joinConditions(
     [
       type && { sql: '+type = $type', parameters: { $type: type } },
       projectId === null ? null : projectCondition,
@@ -134,7 +119,7 @@ export async function loadTransactionPage(
   { filter, cursor, limit }: PageRequest<TransactionListItem, TransactionFilter>,
 ): Promise<TransactionListItem[]> {
   const projects = await listProjects(reader);
-  const { sql, parameters } = combineConditions(
+  const { sql, parameters } = joinConditions(
     [cursor && buildCursorCondition(cursor), buildFilterCondition(filter, projects)],
     'AND',
   );
