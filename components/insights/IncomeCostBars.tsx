@@ -15,7 +15,7 @@ const BAR_WIDTH_FRACTION = 0.34;
 const BAR_OFFSET_FACTOR = 0.58;
 const ROUNDED_TOP = { topLeft: 3, topRight: 3 };
 
-/** Draws the series income, cost and time cost. What time cost leaves of the cost bar is expenses. */
+/** Draws income, cost and time cost. Time cost overlays cost, whose visible part is expenses. */
 export function IncomeCostBars({ plot, seriesPoints, chartBounds }: SeriesMarksProps): ReactNode {
   const theme = useTheme();
   const [incomePoints = [], costPoints = [], timeCostPoints = []] = seriesPoints;

@@ -2,11 +2,13 @@ import { Group } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { Area, Line, Scatter } from 'victory-native';
 
-import { getValueY } from '@/components/charts/plotGeometry';
+import { getBucketWidth, getValueY } from '@/components/charts/plotGeometry';
 import type { SeriesMarksProps } from '@/components/charts/SeriesCanvas';
 import { useTheme } from '@/contexts/ThemeContext';
 
-const LINE_WIDTH = 2.5;
+const LINE_WIDTHS = { regular: 2.5, dense: 1.5 };
+/** In narrower buckets, neighbouring segments of the regular width overlap. */
+const MIN_REGULAR_BUCKET_WIDTH = 5;
 const POINT_RADIUS = 5;
 const AREA_OPACITY = 0.12;
 
@@ -15,8 +17,10 @@ export function ProfitLine({ plot, seriesPoints }: SeriesMarksProps): ReactNode 
   const { colors } = useTheme();
   const [points = []] = seriesPoints;
   const isSinglePoint = points.length === 1;
+  const isDense = getBucketWidth(plot) < MIN_REGULAR_BUCKET_WIDTH;
+  const lineWidth = isDense ? LINE_WIDTHS.dense : LINE_WIDTHS.regular;
   const zeroY = getValueY(plot, 0);
-  const zeroBandHeight = isSinglePoint ? 2 * POINT_RADIUS : LINE_WIDTH;
+  const zeroBandHeight = isSinglePoint ? 2 * POINT_RADIUS : lineWidth;
   const zeroBandTop = Math.floor(zeroY - zeroBandHeight / 2);
   const zeroBandBottom = Math.ceil(zeroY + zeroBandHeight / 2);
   const bands = [
@@ -34,7 +38,7 @@ export function ProfitLine({ plot, seriesPoints }: SeriesMarksProps): ReactNode 
           <Line
             points={points}
             color={color}
-            strokeWidth={LINE_WIDTH}
+            strokeWidth={lineWidth}
             strokeJoin="round"
             strokeCap="round"
           />

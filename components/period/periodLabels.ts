@@ -16,11 +16,11 @@ const PRESET_LABELS: Record<PeriodPreset, string> = {
 /** "8–14 Jun 2026", "28 May – 3 Jun 2026" or "28 Dec 2026 – 3 Jan 2027". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const endText = formatDate(endDate);
-  const haveSame = (pattern: string): boolean =>
+  const hasEqualPart = (pattern: string): boolean =>
     formatDate(startDate, pattern) === formatDate(endDate, pattern);
   if (startDate === endDate) return endText;
-  if (haveSame('yyyy-MM')) return `${formatDate(startDate, 'd')}–${endText}`;
-  return `${formatDate(startDate, haveSame('yyyy') ? 'd MMM' : undefined)} – ${endText}`;
+  if (hasEqualPart('yyyy-MM')) return `${formatDate(startDate, 'd')}–${endText}`;
+  return `${formatDate(startDate, hasEqualPart('yyyy') ? 'd MMM' : undefined)} – ${endText}`;
 }
 
 export function formatPeriod(period: Period): string {
