@@ -6,15 +6,19 @@ import { createTestContext, type TestContext } from '@/test/testContext';
 
 import { loadTransactionFormData } from './transactionForm';
 
-const [first, second] = [buildProject(), buildProject()];
+const [firstProject, secondProject] = [buildProject(), buildProject()];
 const records = {
-  projects: [first, second],
-  recurringRules: [buildRecurringRule([first], { createdAtMs: 0 })],
+  projects: [firstProject, secondProject],
+  recurringRules: [buildRecurringRule([firstProject], { createdAtMs: 0 })],
   transactions: [
-    buildTransaction([first], { category: 'Tools', createdAtMs: 1 }),
-    buildTransaction([first], { category: 'Books', createdAtMs: 2 }),
-    buildTransaction([second, first], { category: 'Tools', createdAtMs: 3, date: '2026-03-01' }),
-    buildTransaction([second], { type: 'income', category: 'Tips', createdAtMs: 4 }),
+    buildTransaction([firstProject], { category: 'Tools', createdAtMs: 1 }),
+    buildTransaction([firstProject], { category: 'Books', createdAtMs: 2 }),
+    buildTransaction([secondProject, firstProject], {
+      category: 'Tools',
+      createdAtMs: 3,
+      date: '2026-03-01',
+    }),
+    buildTransaction([secondProject], { type: 'income', category: 'Tips', createdAtMs: 4 }),
   ],
 };
 
@@ -33,14 +37,14 @@ describe('loadTransactionFormData', () => {
 
   test('returns the split that was entered last, even if it was backdated', async () => {
     const { recentByType } = await loadData(await createTestContext({ records }));
-    expect(recentByType.expense.shares).toMatchObject(buildShares([second, first]));
+    expect(recentByType.expense.shares).toMatchObject(buildShares([secondProject, firstProject]));
   });
 
   test('does not take the last split from a catch-up', async () => {
     const context = await createTestContext({ records });
     await catchUpRecurringRules(context);
     const { recentByType } = await loadData(context);
-    expect(recentByType.expense.shares).toMatchObject(buildShares([second, first]));
+    expect(recentByType.expense.shares).toMatchObject(buildShares([secondProject, firstProject]));
   });
 
   test('returns null for an unknown id', async () => {

@@ -57,8 +57,11 @@ test.each([
   expect(applyExtension({ ...session, plannedMinutes }).plannedMinutes).toBe(expectedMinutes);
 });
 
-test('a session is too short to save until it has one minute of focus', () => {
+test('a session with under one minute of focus is too short to save', () => {
   expect(findSessionEnd(session, getInstant(1) - 1)).toBeNull();
+});
+
+test('a session with one minute of focus can end early', () => {
   expect(findSessionEnd(session, getInstant(1))).toEqual({
     state: 'ended_early',
     endMs: getInstant(1),

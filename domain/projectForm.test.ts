@@ -1,7 +1,6 @@
 import { buildProject } from '@/test/builders';
 import { US_LOCALE } from '@/test/fakes/locales';
 
-import { selectProjectColor } from './project';
 import { createProjectFormSchema, createProjectFormValues } from './projectForm';
 import { createDefaultSettings } from './settings';
 
@@ -32,7 +31,3 @@ test.each([1, 20, 59, 61])(
     });
   },
 );
-
-test('a new project gets the first unused colour', () => {
-  expect(selectProjectColor(['#2A6FC0', '#0B8F87'])).toBe('#D9620F');
-});

@@ -2,44 +2,44 @@ import { buildProject, buildShares } from '@/test/builders';
 
 import { listProjectChoices, selectInitialShares } from './transactionForm';
 
-const archived = buildProject({ status: 'archived' });
-const [first, second] = [buildProject(), buildProject()];
-const projects = [archived, first, second];
+const archivedProject = buildProject({ status: 'archived' });
+const [firstProject, secondProject] = [buildProject(), buildProject()];
+const projects = [archivedProject, firstProject, secondProject];
 
 describe('selectInitialShares', () => {
   test('repeats the last split', () => {
-    const lastShares = buildShares([second, first], [7000, 3000]);
+    const lastShares = buildShares([secondProject, firstProject], [7000, 3000]);
     expect(selectInitialShares(projects, lastShares)).toEqual(lastShares);
   });
 
   test('re-splits the last split without an archived project', () => {
     const lastShares = buildShares(projects, [5000, 3000, 2000]);
-    const expectedShares = buildShares([first, second], [6000, 4000]);
+    const expectedShares = buildShares([firstProject, secondProject], [6000, 4000]);
     expect(selectInitialShares(projects, lastShares)).toEqual(expectedShares);
   });
 
   test('prefers the requested project to the last split', () => {
-    const shares = selectInitialShares(projects, buildShares([first]), second.id);
-    expect(shares).toEqual(buildShares([second]));
+    const shares = selectInitialShares(projects, buildShares([firstProject]), secondProject.id);
+    expect(shares).toEqual(buildShares([secondProject]));
   });
 
   test('ignores a requested project that is archived', () => {
-    const shares = selectInitialShares(projects, buildShares([second]), archived.id);
-    expect(shares).toEqual(buildShares([second]));
+    const shares = selectInitialShares(projects, buildShares([secondProject]), archivedProject.id);
+    expect(shares).toEqual(buildShares([secondProject]));
   });
 
   test('defaults to the first active project', () => {
-    expect(selectInitialShares(projects, [])).toEqual(buildShares([first]));
+    expect(selectInitialShares(projects, [])).toEqual(buildShares([firstProject]));
   });
 });
 
 describe('listProjectChoices', () => {
   test('omits archived projects', () => {
-    expect(listProjectChoices(projects, [])).toEqual([first, second]);
+    expect(listProjectChoices(projects, [])).toEqual([firstProject, secondProject]);
   });
 
   test('starts with the initial projects in their stored order', () => {
-    const choices = listProjectChoices(projects, [second.id, archived.id]);
-    expect(choices).toEqual([second, archived, first]);
+    const choices = listProjectChoices(projects, [secondProject.id, archivedProject.id]);
+    expect(choices).toEqual([secondProject, archivedProject, firstProject]);
   });
 });

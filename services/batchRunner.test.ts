@@ -2,15 +2,15 @@ import { runInBatches } from './batchRunner';
 
 const items = Array.from({ length: 2500 }, (_, index) => index);
 
-test('runInBatches passes each batch with the index of its first item', async () => {
+test('runInBatches passes the batches in order', async () => {
   const processBatch = jest.fn();
 
   await runInBatches(items, processBatch);
 
   expect(processBatch.mock.calls).toEqual([
-    [items.slice(0, 1000), 0],
-    [items.slice(1000, 2000), 1000],
-    [items.slice(2000), 2000],
+    [items.slice(0, 1000)],
+    [items.slice(1000, 2000)],
+    [items.slice(2000)],
   ]);
 });
 

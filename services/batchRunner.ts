@@ -8,19 +8,16 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/**
- * Passes `items` to `processBatch` in order, and yields to the event loop between batches.
- * `startIndex` is the index in `items` of the batch's first item.
- */
+/** Passes `items` to `processBatch` in order, and yields to the event loop between batches. */
 export async function runInBatches<Item>(
   items: Item[],
-  processBatch: (batch: Item[], startIndex: number) => unknown,
+  processBatch: (batch: Item[]) => unknown,
   onProgress?: ProgressListener,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_ROW_COUNT) {
     if (startIndex > 0) await yieldToEventLoop();
     const batch = items.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    await processBatch(batch, startIndex);
+    await processBatch(batch);
     onProgress?.((startIndex + batch.length) / items.length);
   }
 }

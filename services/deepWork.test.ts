@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { setClock } from '@/test/clock';
+import { setClock, setTimeZone } from '@/test/clock';
 import { createTestContext, type TestContext } from '@/test/testContext';
 import {
   advanceMinutes,
@@ -130,6 +130,19 @@ test.each([
 
   expect(await readSession(context, sessionId)).toMatchObject({ state: 'ended_early' });
   expect(await readEntries(context)).toMatchObject([{ endMs: parseTimeOfDay('09:10') }]);
+});
+
+test('a session that runs through a clock change lasts its planned minutes', async () => {
+  setTimeZone('Europe/Berlin');
+  setClock(Date.parse('2026-10-25T02:40+02:00'));
+  await startTestSession(context);
+  advanceMinutes(180);
+
+  await reconcileTracker(context);
+
+  expect(await readEntries(context)).toMatchObject([
+    { endMs: Date.parse('2026-10-25T02:30+01:00') },
+  ]);
 });
 
 test('a paused session can resume until 12 hours after its start', async () => {

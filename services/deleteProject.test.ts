@@ -9,6 +9,7 @@ import {
   buildTimeEntry,
   buildTransaction,
 } from '@/test/builders';
+import { expectAtomicity } from '@/test/statements';
 import { createTestContext } from '@/test/testContext';
 
 import { deleteProject } from './deleteProject';
@@ -105,20 +106,11 @@ test('a failure at any statement of deleteProject leaves the data unchanged', as
     recurringRules: [...OWN_RECORDS.recurringRules, buildRecurringRule(projects)],
     transactions: [...OWN_RECORDS.transactions, buildTransaction(projects)],
   };
-  const tables = ['projects', ...OWN_TABLES];
-  const referenceContext = await createContext(records);
-  const firstIndex = referenceContext.databaseDriver.statements.length;
-  await deleteProject(referenceContext, deletedProject.id);
-  const commitOffset = referenceContext.databaseDriver.statements
-    .slice(firstIndex)
-    .indexOf('COMMIT');
-  expect(commitOffset).toBeGreaterThan(5);
   const context = await createContext(records);
-  const originalRows = await dumpTables(context, tables);
 
-  for (let offset = 0; offset <= commitOffset; offset += 1) {
-    context.databaseDriver.failStatementAt(offset);
-    await expect(deleteProject(context, deletedProject.id)).rejects.toThrow('Injected failure');
-    expect(await dumpTables(context, tables)).toEqual(originalRows);
-  }
+  const failureCount = await expectAtomicity(context, () =>
+    deleteProject(context, deletedProject.id),
+  );
+
+  expect(failureCount).toBeGreaterThan(6);
 });

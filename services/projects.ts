@@ -32,7 +32,7 @@ export function archiveProject(context: ServiceContext, id: string): Promise<voi
   const nowMs = Date.now();
   return context.database.write(async (writer) => {
     const tracker = await findLiveTracker(writer);
-    if (tracker?.project.id === id) throw new ValidationError('Stop tracking this project first.');
+    if (tracker?.project.id === id) throw new ValidationError('Stop tracking this project first');
     const project = await getProject(writer, id);
     await removeProjectFromRules(writer, id, getCalendarDate(nowMs));
     await updateProject(writer, { ...project, status: 'archived', updatedAtMs: nowMs });

@@ -2,6 +2,7 @@ import type { RecurringRule } from '@/domain/recurringRule';
 import { buildProject, buildRecurringRule, buildShares } from '@/test/builders';
 import { setClock, setTimeZone } from '@/test/clock';
 import { readRecurringRules, readTransactionDates, readTransactions } from '@/test/moneyRecords';
+import { expectAtomicity } from '@/test/statements';
 import { createTestContext, type TestContext } from '@/test/testContext';
 
 import {
@@ -15,7 +16,7 @@ import { deleteTransaction } from './transactions';
 const DUE_DATES = ['2026-11-05', '2026-12-05', '2027-01-05'];
 
 const projects = [buildProject(), buildProject(), buildProject()];
-const [first, second, third] = projects;
+const [firstProject, secondProject, thirdProject] = projects;
 const rule = buildRecurringRule(projects, {
   startDate: '2026-11-05',
   sharesBp: [5000, 3000, 2000],
@@ -43,7 +44,7 @@ describe('catchUpRecurringRules', () => {
   });
 
   test('adds yearly income', async () => {
-    const income = buildRecurringRule([first], { type: 'income', frequency: 'yearly' });
+    const income = buildRecurringRule([firstProject], { type: 'income', frequency: 'yearly' });
     const context = await createContext([income]);
     await catchUpOn(context, '2028-06-01');
     expect(await readTransactions(context)).toMatchObject([
@@ -87,20 +88,11 @@ describe('catchUpRecurringRules', () => {
   });
 
   test('adds each occurrence once after a failure at any statement', async () => {
-    const rules = [rule, buildRecurringRule([second])];
-    const reference = await createContext(rules);
-    const initialCount = reference.databaseDriver.statements.length;
-    await catchUpRecurringRules(reference);
-    const statementCount = reference.databaseDriver.statements.length - initialCount;
-    expect(statementCount).toBeGreaterThan(rules.length);
+    const context = await createContext([rule, buildRecurringRule([secondProject])]);
 
-    for (let offset = 0; offset < statementCount; offset += 1) {
-      const context = await createContext(rules);
-      context.databaseDriver.failStatementAt(offset);
-      await expect(catchUpRecurringRules(context)).rejects.toThrow('Injected failure');
-      await catchUpRecurringRules(context);
-      expect(await readTransactionDates(context)).toEqual([...DUE_DATES, '2027-01-21']);
-    }
+    await expectAtomicity(context, () => catchUpRecurringRules(context));
+
+    expect(await readTransactionDates(context)).toEqual([...DUE_DATES, '2027-01-21']);
   });
 });
 
@@ -141,14 +133,14 @@ describe('removeProjectFromRules', () => {
   async function removeFirstProject(rules: RecurringRule[]) {
     const context = await createContext(rules);
     await context.database.write((writer) =>
-      removeProjectFromRules(writer, first.id, '2026-11-30'),
+      removeProjectFromRules(writer, firstProject.id, '2026-11-30'),
     );
     return context;
   }
 
   test('re-splits a shared rule proportionally', async () => {
     const [{ shares }] = await readRecurringRules(await removeFirstProject([rule]));
-    expect(shares).toEqual(buildShares([second, third], [6000, 4000]));
+    expect(shares).toEqual(buildShares([secondProject, thirdProject], [6000, 4000]));
   });
 
   test('adds due occurrences with the previous split', async () => {
@@ -157,12 +149,12 @@ describe('removeProjectFromRules', () => {
   });
 
   test('stops a rule that has no project left', async () => {
-    const context = await removeFirstProject([buildRecurringRule([first])]);
+    const context = await removeFirstProject([buildRecurringRule([firstProject])]);
     expect(await readRecurringRules(context)).toEqual([]);
   });
 
   test('does not change the rules of other projects', async () => {
-    const otherRule = buildRecurringRule([third, second], { sharesBp: [3333, 6667] });
+    const otherRule = buildRecurringRule([thirdProject, secondProject], { sharesBp: [3333, 6667] });
     expect(await readRecurringRules(await removeFirstProject([otherRule]))).toEqual([otherRule]);
   });
 });

@@ -15,6 +15,7 @@ import { portableSettingsArbitrary, recordsArbitrary } from '@/test/backup/recor
 import { buildProject, buildTransaction } from '@/test/builders';
 import { setClock } from '@/test/clock';
 import { snapshotDatabase } from '@/test/databaseSnapshot';
+import { expectAtomicity } from '@/test/statements';
 import { createTestContext } from '@/test/testContext';
 
 import { eraseAllData } from './eraseAllData';
@@ -126,21 +127,15 @@ test('restoreBackup adds the recurring transactions that became due after the ex
 });
 
 test('a failure at any statement up to COMMIT leaves the records and the settings unchanged', async () => {
-  const reference = await prepareContext();
-  const firstIndex = reference.context.databaseDriver.statements.length;
-  await restoreBackup(reference.context, reference.plan);
-  const commitOffset = reference.context.databaseDriver.statements
-    .slice(firstIndex)
-    .indexOf('COMMIT');
-  expect(commitOffset).toBeGreaterThan(0);
-
   const { context, plan } = await prepareContext();
-  const expectedSnapshot = await snapshotStorage(context);
-  for (let offset = 0; offset <= commitOffset; offset += 1) {
-    context.databaseDriver.failStatementAt(offset);
-    await expect(restoreBackup(context, plan)).rejects.toThrow('Injected failure');
-    expect(await snapshotStorage(context)).toEqual(expectedSnapshot);
-  }
+
+  const failureCount = await expectAtomicity(
+    context,
+    () => restoreBackup(context, plan),
+    snapshotStorage,
+  );
+
+  expect(failureCount).toBeGreaterThan(1);
 });
 
 test('a failed settings write leaves the records and the settings unchanged', async () => {

@@ -1,4 +1,6 @@
+import { buildProject, buildTransaction } from '@/test/builders';
 import { GERMAN_LOCALE, US_LOCALE } from '@/test/fakes/locales';
+import { readAllocatedAmounts } from '@/test/moneyRecords';
 import { createTestContext } from '@/test/testContext';
 
 async function loadStoredText(storedText) {
@@ -55,4 +57,15 @@ test('concurrent updates are both stored', async () => {
   await settingsStore.loadSettings();
 
   expect(settingsStore.getSettings()).toMatchObject({ currency: 'EUR', weekStart: 3 });
+});
+
+test('12.34 is unchanged after the currency changes from USD to JPY and back', async () => {
+  const projects = [buildProject()];
+  const transactions = [buildTransaction(projects, { amountMinor: 1234 })];
+  const context = await createTestContext({ records: { projects, transactions } });
+
+  await context.settingsStore.updateSettings({ currency: 'JPY' });
+  await context.settingsStore.updateSettings({ currency: 'USD' });
+
+  expect(await readAllocatedAmounts(context)).toEqual([1234]);
 });

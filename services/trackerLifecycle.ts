@@ -7,13 +7,13 @@ import { reconcileTracker } from './reconcileTracker';
 import type { ServiceContext } from './serviceContext';
 import { clearTrackerPointer, setTrackerPointer } from './trackerPointer';
 
-type Write = (writer: SqlWriter) => Promise<void>;
+type WriteOperation = (writer: SqlWriter) => Promise<void>;
 
 /** Runs the write that makes `tracker` live, then updates the pointer, shield and alerts. */
 export async function commitTrackerStart(
   context: ServiceContext,
   tracker: { id: string; projectId: string },
-  insertTracker: Write,
+  insertTracker: WriteOperation,
 ): Promise<void> {
   await context.database.write(async (writer) => {
     if (await findLiveTracker(writer)) {
@@ -28,8 +28,11 @@ export async function commitTrackerStart(
   await reconcileTracker(context);
 }
 
-/** Runs a write that ends a tracker without a summary, then updates the same three. */
-export async function commitTrackerEnd(context: ServiceContext, endTracker: Write): Promise<void> {
+/** Runs a write that ends a tracker with no summary, then updates the pointer, shield and alerts. */
+export async function commitTrackerEnd(
+  context: ServiceContext,
+  endTracker: WriteOperation,
+): Promise<void> {
   await context.database.write(endTracker);
   await clearTrackerPointer(context);
   await reconcileTracker(context);

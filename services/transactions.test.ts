@@ -16,11 +16,13 @@ import { deleteProject } from './deleteProject';
 import { stopRecurringRule } from './recurringRules';
 import { deleteTransaction, restoreTransaction, saveTransaction } from './transactions';
 
-const [first, second] = [buildProject(), buildProject()];
-const archived = buildProject({ status: 'archived' });
+const [firstProject, secondProject] = [buildProject(), buildProject()];
+const archivedProject = buildProject({ status: 'archived' });
 
 function createContext(records: Partial<Records> = {}) {
-  return createTestContext({ records: { projects: [first, second, archived], ...records } });
+  return createTestContext({
+    records: { projects: [firstProject, secondProject, archivedProject], ...records },
+  });
 }
 
 function buildInput(overrides: Partial<TransactionInput> = {}): TransactionInput {
@@ -31,7 +33,7 @@ function buildInput(overrides: Partial<TransactionInput> = {}): TransactionInput
     note: '',
     date: '2027-01-21',
     frequency: null,
-    shares: buildShares([second, first]),
+    shares: buildShares([secondProject, firstProject]),
     ...overrides,
   };
 }
@@ -44,11 +46,11 @@ describe('saveTransaction', () => {
   });
 
   test('changes only the edited field of a stored transaction', async () => {
-    const stored = buildTransaction([second, first]);
-    const context = await createContext({ transactions: [stored] });
+    const storedExpense = buildTransaction([secondProject, firstProject]);
+    const context = await createContext({ transactions: [storedExpense] });
     advanceClock(5000);
-    await saveTransaction(context, stored.id, buildInput({ note: 'Edited' }));
-    expect(await readTransactions(context)).toEqual([{ ...stored, note: 'Edited' }]);
+    await saveTransaction(context, storedExpense.id, buildInput({ note: 'Edited' }));
+    expect(await readTransactions(context)).toEqual([{ ...storedExpense, note: 'Edited' }]);
   });
 
   test('stores one record for two concurrent saves of one id', async () => {
@@ -59,7 +61,10 @@ describe('saveTransaction', () => {
   });
 
   test.each([
-    ['Shares must total 100 %', { shares: buildShares([first, second], [6000, 3000]) }],
+    [
+      'Shares must total 100 %',
+      { shares: buildShares([firstProject, secondProject], [6000, 3000]) },
+    ],
     ['Income belongs to exactly one project', { type: 'income' as const }],
     ['One of its projects has been deleted', { shares: buildShares([buildProject()]) }],
   ])('rejects with "%s"', async (expectedMessage, overrides) => {
@@ -68,11 +73,13 @@ describe('saveTransaction', () => {
   });
 
   test('keeps the stored transaction when writing its allocations fails', async () => {
-    const stored = buildTransaction([first]);
-    const context = await createContext({ transactions: [stored] });
+    const storedExpense = buildTransaction([firstProject]);
+    const context = await createContext({ transactions: [storedExpense] });
     context.databaseDriver.shouldFail = (sql) => sql.startsWith('INSERT INTO allocations');
-    await expect(saveTransaction(context, stored.id, buildInput())).rejects.toThrow('Injected');
-    expect(await readTransactions(context)).toEqual([stored]);
+    await expect(saveTransaction(context, storedExpense.id, buildInput())).rejects.toThrow(
+      'Injected',
+    );
+    expect(await readTransactions(context)).toEqual([storedExpense]);
   });
 
   test.each([
@@ -80,16 +87,19 @@ describe('saveTransaction', () => {
     [' ÉCRANS', 'écrans'],
     [' Coffee ', 'Coffee'],
   ])('stores the typed category "%s" as "%s"', async (category, expectedCategory) => {
-    const earlier = buildTransaction([first], { category: 'écrans', date: '2027-01-01' });
-    const context = await createContext({ transactions: [earlier] });
+    const earlierExpense = buildTransaction([firstProject], {
+      category: 'écrans',
+      date: '2027-01-01',
+    });
+    const context = await createContext({ transactions: [earlierExpense] });
     await saveTransaction(context, randomUUID(), buildInput({ category }));
     expect((await readTransactions(context))[1].category).toBe(expectedCategory);
   });
 
   test('respells a category that no other transaction uses', async () => {
-    const stored = buildTransaction([first], { category: 'coffee' });
-    const context = await createContext({ transactions: [stored] });
-    await saveTransaction(context, stored.id, buildInput({ category: 'Coffee' }));
+    const storedExpense = buildTransaction([firstProject], { category: 'coffee' });
+    const context = await createContext({ transactions: [storedExpense] });
+    await saveTransaction(context, storedExpense.id, buildInput({ category: 'Coffee' }));
     expect(await readTransactions(context)).toMatchObject([{ category: 'Coffee' }]);
   });
 });
@@ -128,29 +138,37 @@ describe('saveTransaction with a frequency', () => {
   test.each(['2027-01-05', '2027-03-05'])(
     'makes a stored transaction dated %s the first occurrence',
     async (date) => {
-      const stored = buildTransaction([second, first], { date });
-      const context = await createContext({ transactions: [stored] });
-      await saveTransaction(context, stored.id, buildInput({ frequency: 'monthly', date }));
+      const storedExpense = buildTransaction([secondProject, firstProject], { date });
+      const context = await createContext({ transactions: [storedExpense] });
+      await saveTransaction(context, storedExpense.id, buildInput({ frequency: 'monthly', date }));
       const [rule] = await readRecurringRules(context);
       expect(rule.lastOccurrenceDate).toBe(date);
-      expect(await readTransactions(context)).toEqual([{ ...stored, recurringRuleId: rule.id }]);
+      expect(await readTransactions(context)).toEqual([
+        { ...storedExpense, recurringRuleId: rule.id },
+      ]);
     },
   );
 
   test('rejects a split with an archived project', async () => {
-    const input = buildInput({ frequency: 'monthly', shares: buildShares([first, archived]) });
+    const input = buildInput({
+      frequency: 'monthly',
+      shares: buildShares([firstProject, archivedProject]),
+    });
     const result = saveTransaction(await createContext(), randomUUID(), input);
     await expect(result).rejects.toThrow('Only active projects can have recurring transactions');
   });
 });
 
 describe('deleteTransaction and restoreTransaction', () => {
-  const rule = buildRecurringRule([first], { lastOccurrenceDate: '2027-01-21' });
-  const stored = buildTransaction([second, first], { recurringRuleId: rule.id, note: 'Server' });
+  const rule = buildRecurringRule([firstProject], { lastOccurrenceDate: '2027-01-21' });
+  const storedExpense = buildTransaction([secondProject, firstProject], {
+    recurringRuleId: rule.id,
+    note: 'Server',
+  });
 
   async function deleteStoredTransaction() {
-    const context = await createContext({ recurringRules: [rule], transactions: [stored] });
-    return { context, deleted: await deleteTransaction(context, stored.id) };
+    const context = await createContext({ recurringRules: [rule], transactions: [storedExpense] });
+    return { context, deletedExpense: await deleteTransaction(context, storedExpense.id) };
   }
 
   test('deleting removes the allocations too', async () => {
@@ -159,22 +177,22 @@ describe('deleteTransaction and restoreTransaction', () => {
   });
 
   test('restoring stores the identical record', async () => {
-    const { context, deleted } = await deleteStoredTransaction();
+    const { context, deletedExpense } = await deleteStoredTransaction();
     advanceClock(5000);
-    await restoreTransaction(context, deleted);
-    expect(await readTransactions(context)).toEqual([stored]);
+    await restoreTransaction(context, deletedExpense);
+    expect(await readTransactions(context)).toEqual([storedExpense]);
   });
 
   test('restoring drops the link to a rule that has been stopped', async () => {
-    const { context, deleted } = await deleteStoredTransaction();
+    const { context, deletedExpense } = await deleteStoredTransaction();
     await stopRecurringRule(context, rule.id);
-    await restoreTransaction(context, deleted);
-    expect(await readTransactions(context)).toEqual([{ ...stored, recurringRuleId: null }]);
+    await restoreTransaction(context, deletedExpense);
+    expect(await readTransactions(context)).toEqual([{ ...storedExpense, recurringRuleId: null }]);
   });
 
   test('restoring rejects when one of the projects has been deleted', async () => {
-    const { context, deleted } = await deleteStoredTransaction();
-    await deleteProject(context, second.id);
-    await expect(restoreTransaction(context, deleted)).rejects.toThrow('has been deleted');
+    const { context, deletedExpense } = await deleteStoredTransaction();
+    await deleteProject(context, secondProject.id);
+    await expect(restoreTransaction(context, deletedExpense)).rejects.toThrow('has been deleted');
   });
 });
