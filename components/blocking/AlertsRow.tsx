@@ -31,7 +31,7 @@ export function AlertsRow(): ReactNode {
     services.notifier.getPermission().then(setPermission, logError);
   }, [services, reloadCount]);
 
-  const changePermission = useAction(
+  const changeAction = useAction(
     'Couldn’t change the alerts',
     () => changeAlertPermission(services).then(reloadPermission),
     'Change notifications for Worthwhile in device settings.',
@@ -44,7 +44,7 @@ export function AlertsRow(): ReactNode {
       detail={content?.detail ?? DEFAULT_DETAIL}
       value={content?.value}
       leading={<IconTile icon="notifications-outline" tone={content?.tone} />}
-      onPress={changePermission.run}
+      onPress={changeAction.run}
     />
   );
 }

@@ -20,7 +20,7 @@ import { type DistractionPicker, useDistractionPicker } from './useDistractionPi
 
 const MAX_MESSAGE_WIDTH = 340;
 
-const STEP_LABELS = {
+const ACTION_LABELS = {
   notRequested: 'Grant access',
   denied: 'Grant access',
   empty: 'Choose apps',
@@ -28,17 +28,17 @@ const STEP_LABELS = {
   unreachable: 'Try again',
 };
 
-function FooterButtons({ state, nextStep }: DistractionPicker): ReactNode {
+function FooterButtons({ state, primaryAction }: DistractionPicker): ReactNode {
   const { closeForm } = useFormHost();
   const isComplete = state === 'selected' || state === 'unsupported';
   return (
     <>
       {state !== 'unsupported' && (
         <Button
-          label={STEP_LABELS[state]}
+          label={ACTION_LABELS[state]}
           variant={isComplete ? 'secondary' : 'primary'}
-          isBusy={nextStep.isPending}
-          onPress={nextStep.run}
+          isBusy={primaryAction.isPending}
+          onPress={primaryAction.run}
         />
       )}
       {isComplete && <Button label="Done" onPress={closeForm} />}
@@ -47,12 +47,15 @@ function FooterButtons({ state, nextStep }: DistractionPicker): ReactNode {
 }
 
 export function DistractionsScreen(): ReactNode {
-  const { state, nextStep } = useDistractionPicker();
+  const { state, primaryAction } = useDistractionPicker();
   const { icon, tone, title, message } = DISTRACTION_CONTENT[state];
   const notes = state === 'unreachable' ? SCREEN_TIME_REQUIREMENTS : BLOCKING_NOTES;
 
   return (
-    <FormLayout title="Distractions" footer={<FooterButtons state={state} nextStep={nextStep} />}>
+    <FormLayout
+      title="Distractions"
+      footer={<FooterButtons state={state} primaryAction={primaryAction} />}
+    >
       <View style={styles.summary}>
         <ShieldIllustration icon={icon} tone={tone} isLocked={state === 'selected'} />
         <AppText role="heading" variant="title" isCentered style={styles.title}>

@@ -17,7 +17,7 @@ import { DISTRACTION_CONTENT, type DistractionsScreenState } from './distraction
 export interface DistractionPicker {
   state: DistractionsScreenState;
   /** Requests access if it is missing, and otherwise opens the system picker. */
-  nextStep: Action<[]>;
+  primaryAction: Action<[]>;
 }
 
 export function useDistractionPicker(): DistractionPicker {
@@ -30,7 +30,7 @@ export function useDistractionPicker(): DistractionPicker {
     return getDistractionStatus(settings, services.blocker.isSupported);
   }
 
-  const nextStep = useAction('Couldn’t save your distractions', async () => {
+  const primaryAction = useAction('Couldn’t save your distractions', async () => {
     // The picker needs its own tap: iOS cannot present it while the access prompt is closing.
     const runStep = currentSettings.blockingAuthorized ? pickDistractions : requestBlockingAccess;
     const outcome = await runStep(services);
@@ -39,5 +39,5 @@ export function useDistractionPicker(): DistractionPicker {
     AccessibilityInfo.announceForAccessibility(title);
   });
 
-  return { state: getState(currentSettings, lastOutcome), nextStep };
+  return { state: getState(currentSettings, lastOutcome), primaryAction };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { type DeepWorkSession, getPlannedEndMs } from '@/domain/deepWork';
 import { useIsPastDeadline } from '@/hooks/useClock';
@@ -37,10 +38,14 @@ function BlockingNotice({ message }: { message: string }): ReactNode {
   );
 }
 
-/** Says whether a live session blocks apps. Renders nothing if it is not meant to. */
+/** Shows whether a live session blocks apps. Renders nothing without `blockingRequested`. */
 export function BlockingStatus({ session }: { session: DeepWorkSession }): ReactNode {
   const { formatTime } = useFormatter();
   const { blockingAuthorized, distractionSelection } = useSettings();
+  const { subscribe, getValue } = useServices().isShieldCleared;
+  const isShieldCleared = useSyncExternalStore(subscribe, getValue);
+  // Ending a session clears the shield even if the write that resets `blockingApplied` fails.
+  const isUnblockedByFailedEnd = isShieldCleared && session.blockingApplied;
   const plannedEndMs = getPlannedEndMs(session);
   const isPastPlannedEnd = useIsPastDeadline(plannedEndMs);
   const isPaused = session.state === 'paused';
@@ -50,7 +55,7 @@ export function BlockingStatus({ session }: { session: DeepWorkSession }): React
   if (blockingAuthorized && distractionSelection === null) {
     return <BlockingNotice message="Blocking is off — choose the apps to block" />;
   }
-  if (blockingAuthorized && isPastPlannedEnd) {
+  if (blockingAuthorized && (isPastPlannedEnd || isUnblockedByFailedEnd)) {
     const label = isPaused ? 'Apps are unblocked until you resume' : 'Apps are unblocked';
     return <StatusBadge tone="neutral" icon="shield-outline" label={label} />;
   }

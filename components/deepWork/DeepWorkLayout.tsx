@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { FormScrollView } from '@/components/form/FormScrollView';
 import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 
 const CLOSE_ICONS = { Minimise: 'chevron-down', Close: 'close' } as const;
@@ -53,15 +54,14 @@ export function DeepWorkLayout({
           </AppText>
           <View style={styles.headerAction}>{headerAction}</View>
         </View>
-        <KeyboardAwareScrollView
+        <FormScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
-          bottomOffset={footerHeight + SPACING.xxl}
-          keyboardShouldPersistTaps="handled"
+          footerHeight={footerHeight}
           contentContainerStyle={[styles.column, styles.content, { maxWidth: maxContentWidth }]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
         {footer !== undefined && (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SPACING, TRANSITION_MS } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
@@ -56,7 +57,9 @@ export function SessionSummary({ onDismissed, ...result }: SessionSummaryProps):
       closeLabel="Close"
       onClose={cancelSummary}
       footer={
-        <Button label="Done" onPress={() => handleSubmit(({ note }) => saveAction.run(note))()} />
+        <DoubleTapGuard>
+          <Button label="Done" onPress={() => handleSubmit(({ note }) => saveAction.run(note))()} />
+        </DoubleTapGuard>
       }
     >
       <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.content}>

@@ -4,22 +4,27 @@ import { test } from '../support/sceneFixtures';
 const TICK_INTERVAL_MS = 1000;
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const TIMER_BANNER = /\d:\d\d:\d\d/;
+const TIMER_BANNER_LABEL = /\d:\d\d:\d\d/;
 
 async function advancePastTick(app: AppDriver, durationMs: number) {
   await app.advanceClock(durationMs);
   await app.page.waitForTimeout(TICK_INTERVAL_MS);
 }
 
+function waitForAddSheetRemoval({ page }: AppDriver) {
+  const addSheet = page.getByRole('dialog', { name: 'Add', includeHidden: true });
+  return addSheet.waitFor({ state: 'detached' });
+}
+
 async function openTrackerSheet(app: AppDriver, menuItem: 'Start timer' | 'Deep Work') {
   await app.pressButton('Add');
   await app.pressButton(menuItem);
-  await app.getControl('dialog', 'Add').waitFor({ state: 'detached' });
+  await waitForAddSheetRemoval(app);
 }
 
 async function startTimer(app: AppDriver) {
   await app.pressButton('Start timer');
-  await app.getControl('button', TIMER_BANNER).waitFor();
+  await app.getControl('button', TIMER_BANNER_LABEL).waitFor();
 }
 
 async function startSession(app: AppDriver) {
@@ -32,6 +37,7 @@ test('timer', async ({ app, capture }) => {
   await app.pressButton('Add');
   await capture('add-sheet-default');
   await app.pressButton('Start timer');
+  await waitForAddSheetRemoval(app);
   await capture('track-time-timer');
   await startTimer(app);
   await advancePastTick(app, 42 * MINUTE_MS);
@@ -40,7 +46,7 @@ test('timer', async ({ app, capture }) => {
   await capture('tracker-banner-money');
 
   await app.openTab('Dashboard');
-  await app.pressButton(TIMER_BANNER);
+  await app.pressButton(TIMER_BANNER_LABEL);
   await capture('timer-sheet-sample');
   await app.pickDate('Start', '2027-01-22T09:00');
   await capture('timer-sheet-invalid');
@@ -111,7 +117,7 @@ test('tracker with extreme data', async ({ app, capture }) => {
   await startTimer(app);
   await advancePastTick(app, 7 * HOUR_MS);
   await capture('tracker-banner-extreme');
-  await app.pressButton(TIMER_BANNER);
+  await app.pressButton(TIMER_BANNER_LABEL);
   await capture('timer-sheet-extreme');
   await app.pressButton('Discard timer');
   await app.pressButton('Discard');
@@ -122,6 +128,7 @@ test('tracker with extreme data', async ({ app, capture }) => {
   await advancePastTick(app, 35 * MINUTE_MS);
   await capture('deep-work-blocking-off');
   await app.pressButton('End early');
+  await app.getText('Session ended early').waitFor();
   await capture('deep-work-summary-extreme');
   await app.fillField('Note', 'A long note. '.repeat(160));
   await app.pressButton('Done');
@@ -131,8 +138,9 @@ test('tracker with extreme data', async ({ app, capture }) => {
 test('Track time without projects', async ({ app, capture }) => {
   await app.open('/');
   await openTrackerSheet(app, 'Start timer');
+  await app.getText('Create a project first').waitFor();
   await capture('track-time-empty');
-  await app.pressButton('Create a project');
+  await app.pressButton('New project');
   await app.fillField('Name', 'Inkwell');
   await app.pressButton('Save project');
   await app.selectOption('Deep Work');
@@ -150,9 +158,14 @@ test('Track time with failing storage', async ({ app, capture }) => {
 });
 
 test('Deep Work with failing storage', async ({ app, capture }) => {
-  await app.open('/?scenario=sample');
+  await app.open('/?scenario=sample&blocker=granted');
   await openTrackerSheet(app, 'Deep Work');
   await startSession(app);
+  await app.getText('Distractions blocked').waitFor();
+  await app.open('/?storage=failing', '2027-01-21T16:00:00-05:00');
+  await app.pressButton('End early');
+  await app.getText('Apps are unblocked').waitFor();
+  await capture('deep-work-failed-end');
   await app.open('/?storage=failing', '2027-01-21T18:00:00-05:00');
   await app.getControl('button', 'Save session').waitFor();
   await capture('deep-work-failed-save');

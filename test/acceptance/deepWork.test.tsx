@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { pressGuardedButton } from '../timedActions';
 import { elapseMinutes, openTrackerSheet, renderTrackerApp } from '../trackerActions';
 import { readEntries, readLiveTracker, SELECTION_TOKEN } from '../trackerFixtures';
 import { openTab, pressButton, selectOption } from '../userActions';
@@ -32,7 +33,7 @@ test('acceptance 4: a 25-minute session with a 5-minute pause logs one 25-minute
   await pressButton('Resume');
 
   await elapseMinutes(15);
-  await pressButton('Done');
+  await pressGuardedButton('Done');
   await openTab('Time');
 
   const entryLabel = 'Coding, Inkwell, 9:00 AM, 25m, $25.00, Deep Work';

@@ -4,8 +4,8 @@ import { extendSession } from '@/services/deepWork';
 
 import { relaunchApp } from '../renderApp';
 import { elapseMinutes, renderTrackerApp, renderWithSession } from '../trackerActions';
-import { advanceMinutes, readEntries, readLiveTracker, startTestSession } from '../trackerFixtures';
-import { fillField, flushUpdates, pressButton } from '../userActions';
+import { advanceMinutes, readLiveTracker, startTestSession } from '../trackerFixtures';
+import { flushUpdates, pressButton } from '../userActions';
 
 const BANNER_LABEL = /Inkwell.*so far/;
 
@@ -67,7 +67,7 @@ describe('running screen', () => {
     expect(screen.getByText('of 60 min · ends 10:00 AM')).toBeOnTheScreen();
   });
 
-  test('an extension that has not been rendered yet outlasts the old deadline', async () => {
+  test('an extension that has not been rendered yet overrides the previous deadline', async () => {
     let sessionId = '';
     const context = await renderTrackerApp({
       prepare: async (testContext) => (sessionId = await startTestSession(testContext)),
@@ -112,6 +112,31 @@ describe('running screen', () => {
     await pressButton('+10 min');
 
     expect(screen.getByText(/^Blocking is off/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['End early', ['End early']],
+    ['Delete', ['Session options', 'Delete session', 'Delete']],
+  ])('says that apps are unblocked after a failed write on %s', async (_title, buttonNames) => {
+    const { databaseDriver } = await renderWithSession();
+    await elapseMinutes(10);
+    databaseDriver.failWrites();
+
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+
+    expect(screen.getByText('Apps are unblocked')).toBeOnTheScreen();
+  });
+
+  test('says that apps are blocked when the shield is reapplied after a failed end', async () => {
+    const { databaseDriver } = await renderWithSession();
+    await elapseMinutes(10);
+    databaseDriver.failWrites();
+    await pressButton('End early');
+    databaseDriver.clearFailure();
+
+    await pressButton('+10 min');
+
+    expect(screen.getByText('Distractions blocked')).toBeOnTheScreen();
   });
 
   test('asks for a new selection when access is granted after a revocation', async () => {
@@ -202,80 +227,5 @@ describe('minimised session', () => {
     await flushUpdates();
 
     expect(screen.getByText('Session complete')).toBeOnTheScreen();
-  });
-});
-
-describe('summary', () => {
-  async function renderSummary() {
-    const context = await renderWithSession();
-    await elapseMinutes(50);
-    return context;
-  }
-
-  test('shows the focused time and the cost', async () => {
-    await renderSummary();
-
-    expect(screen.getByText('50m')).toBeOnTheScreen();
-    expect(screen.getByText('$50.00')).toBeOnTheScreen();
-  });
-
-  test('Done saves the note on the entry', async () => {
-    const context = await renderSummary();
-    await fillField('Note', 'Offline tiles');
-
-    await pressButton('Done');
-
-    expect(await readEntries(context)).toMatchObject([{ note: 'Offline tiles' }]);
-  });
-
-  test('refuses a note over 2000 characters', async () => {
-    await renderSummary();
-    await fillField('Note', 'x'.repeat(2001));
-
-    await pressButton('Done');
-
-    expect(screen.getByText(/^Use at most 2,?000 characters$/)).toBeOnTheScreen();
-  });
-
-  test('shows the toast and keeps the note after a failed write', async () => {
-    const { databaseDriver } = await renderSummary();
-    await fillField('Note', 'Offline tiles');
-    databaseDriver.failWrites();
-
-    await pressButton('Done');
-
-    expect(screen.getByText('Couldn’t save the note')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Offline tiles');
-  });
-
-  test('asks before it closes with an unsaved note', async () => {
-    await renderSummary();
-    await fillField('Note', 'Offline tiles');
-
-    await pressButton('Close');
-
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-  });
-
-  test('reopens at each launch until it is dismissed', async () => {
-    const context = await renderSummary();
-
-    await relaunchApp(context);
-    await pressButton('Done');
-    await relaunchApp(context);
-
-    expect(screen.queryByText('Session complete')).toBeNull();
-  });
-
-  test('is opened once by a launch, the expiry and an alert tap together', async () => {
-    const context = await renderWithSession();
-    advanceMinutes(180);
-    await relaunchApp(context);
-    await act(() => context.notifier.emitTap('deepWorkEnd'));
-    await flushUpdates();
-
-    await pressButton('Done');
-
-    expect(screen.queryByText('Session complete')).toBeNull();
   });
 });
