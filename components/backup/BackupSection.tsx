@@ -18,7 +18,7 @@ function ExportRow(): ReactNode {
   const lastExportMs = useLastExportMs(isPending);
 
   function describeStatus(): string {
-    if (isPending) return progressText;
+    if (progressText !== null) return progressText;
     if (lastExportMs === undefined) return 'One file with everything';
     if (lastExportMs === null) return 'Not exported yet';
     return `Last export: ${formatDateTime(lastExportMs)}`;

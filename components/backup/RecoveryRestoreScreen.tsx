@@ -6,12 +6,14 @@ import { Screen } from '@/components/common/Screen';
 import { MAX_FORM_WIDTH, SPACING } from '@/constants/theme';
 import { type FormHost, FormHostContext } from '@/contexts/FormHostContext';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useLayoutSize } from '@/hooks/useLayout';
 
 import { RestoreSteps } from './RestoreSteps';
 
 /** Hosts the restore flow while the database cannot be opened and no route is mounted. */
 export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): ReactNode {
   const insets = useSafeAreaInsets();
+  const heightStyle = useLayoutSize() === 'compact' ? styles.fill : styles.centered;
   useBackHandler(onClose);
   const formHost: FormHost = {
     kind: 'modal',
@@ -24,7 +26,7 @@ export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): Rea
     <Screen>
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.column, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+        style={[styles.column, heightStyle, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
       >
         <FormHostContext value={formHost}>
           <RestoreSteps onDone={onClose} />
@@ -35,5 +37,7 @@ export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
+  centered: { flexShrink: 1, marginVertical: 'auto' },
 });

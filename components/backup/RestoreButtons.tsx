@@ -33,7 +33,7 @@ export function RestoreButtons({ currentData, onRestore }: RestoreButtonsProps):
     <>
       {currentData !== null && (
         <Button
-          label={backupExport.isPending ? backupExport.progressText : 'Export current data first'}
+          label={backupExport.progressText ?? 'Export current data first'}
           variant="secondary"
           icon="share-outline"
           isBusy={backupExport.isPending}

@@ -27,7 +27,10 @@ export function RestorePreview({ plan }: { plan: RestorePlan }): ReactNode {
         />
       </RowGroup>
       {currentData === null && (
-        <Notice tone="warning" message="Your current data can’t be read. Restoring deletes it." />
+        <Notice
+          tone="warning"
+          message="The data on this device can’t be read. Restoring the backup deletes it."
+        />
       )}
       {currentData?.trackerKind && <TrackerDiscardNotice kind={currentData.trackerKind} />}
       <RecordCountTable

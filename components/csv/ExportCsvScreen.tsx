@@ -14,8 +14,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { loadExportSummary } from '@/database/csvExport';
 import type { ExportKind } from '@/domain/csv/exportFormat';
 import type { Period } from '@/domain/dateRange';
-import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useExportAction } from '@/hooks/useExportAction';
 import { useQuery } from '@/hooks/useQuery';
 import { exportCsv } from '@/services/csv/exportCsv';
 
@@ -32,25 +32,20 @@ const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'allTi
 export function ExportCsvScreen(): ReactNode {
   const services = useServices();
   const { decimalSeparator } = useDeviceLocale();
-  const { formatCount, formatPercent } = useFormatter();
+  const { formatCount } = useFormatter();
   const periodSheet = useDisclosure();
   const [kind, setKind] = useState<ExportKind>('time');
   const [period, setPeriod] = useState<Period>('allTime');
-  const [fraction, setFraction] = useState(0);
   const summaryQuery = useQuery(loadExportSummary, { period, today: useToday() });
   const summary = summaryQuery.hasError ? undefined : summaryQuery.data;
   const rowCount = summary ? countExportRows(summary, kind) : 0;
 
-  const exportAction = useAction('Couldn’t export the file', async () => {
+  const exportAction = useExportAction('Couldn’t export the file', async (onProgress) => {
     if (!summary || summaryQuery.isStale) return;
-    setFraction(0);
-    await exportCsv(services, { kind, range: summary.range, decimalSeparator }, setFraction);
+    await exportCsv(services, { kind, range: summary.range, decimalSeparator }, onProgress);
   });
 
-  function getButtonLabel(): string {
-    if (exportAction.isPending) return `Exporting… ${formatPercent(Math.floor(fraction * 100))}`;
-    return rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'row')}`;
-  }
+  const buttonLabel = rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'row')}`;
 
   return (
     <ModalHost>
@@ -58,7 +53,7 @@ export function ExportCsvScreen(): ReactNode {
         title="Export CSV"
         footer={
           <Button
-            label={getButtonLabel()}
+            label={exportAction.progressText ?? buttonLabel}
             icon="share-outline"
             isDisabled={rowCount === 0}
             isBusy={exportAction.isPending}

@@ -61,6 +61,7 @@ test('CSV import, from start to result', async ({ app, page, capture }) => {
   await app.pressButton('Import 3 entries');
   await capture('import-progress');
   await resumeImport();
+  await app.getText('Import complete').waitFor();
   await capture('import-result');
 
   await app.open('/import-time?storage=failing');
