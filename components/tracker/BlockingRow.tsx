@@ -19,7 +19,7 @@ interface BlockingRowProps {
 
 export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { blocker } = useServices();
   const hasSelection = useSettings().distractionSelection !== null;
 
@@ -48,7 +48,7 @@ export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
         aria-label="Block distractions"
         value={isOn && hasSelection}
         disabled={!hasSelection}
-        trackColor={{ true: colors.accent, false: colors.textMuted }}
+        trackColor={{ true: colors.accent, false: isDark ? colors.divider : colors.textMuted }}
         thumbColor={colors.trackerText}
         onValueChange={onChange}
         style={styles.toggle}

@@ -25,13 +25,19 @@ function formatProgress(tracker: LiveTracker, cost: string, duration: string): s
   return isPaused ? `Paused · ${duration} · ${cost}` : `${duration} · ${cost} so far`;
 }
 
-function ProgressText({ tracker }: { tracker: LiveTracker }): ReactNode {
+interface ProgressTextProps {
+  tracker: LiveTracker;
+  maxLineCount: number;
+}
+
+function ProgressText({ tracker, maxLineCount }: ProgressTextProps): ReactNode {
   return (
     <TrackerCost
       tracker={tracker}
       formatText={(cost, duration) => formatProgress(tracker, cost, duration)}
       style={styles.progress}
       {...MUTED_TEXT_PROPS}
+      numberOfLines={maxLineCount}
     />
   );
 }
@@ -62,7 +68,7 @@ export function TrackerBanner(): ReactNode {
               </AppText>
             </View>
           )}
-          <ProgressText tracker={tracker} />
+          <ProgressText tracker={tracker} maxLineCount={1} />
         </View>
       </View>
       <TrackerClock
@@ -84,7 +90,7 @@ export function SidebarTrackerBanner(): ReactNode {
         {formatTrackerSubject(tracker)}
       </AppText>
       <TrackerClock tracker={tracker} variant="title" weight="semibold" {...TEXT_PROPS} />
-      <ProgressText tracker={tracker} />
+      <ProgressText tracker={tracker} maxLineCount={2} />
     </BannerFrame>
   );
 }

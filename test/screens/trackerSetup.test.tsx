@@ -170,7 +170,7 @@ describe('Track time sheet', () => {
   });
 
   test('leads to the project form and back when no project is active', async () => {
-    await renderTrackerApp({ url: '/insights', records: { projects: [] } });
+    await renderTrackerApp({ url: '/settings', windowSize: 'medium', records: { projects: [] } });
     await openTrackerSheet('Start timer');
 
     await pressButton('New project');
