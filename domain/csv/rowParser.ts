@@ -6,6 +6,7 @@ import { createCellError } from './cellText';
 import type { ColumnMapping, ImportField } from './columnMapping';
 import type { CsvRow } from './csvRows';
 import { type DateCandidates, parseDate } from './dateCell';
+import { createDurationCompleter } from './durationColumns';
 import { removeFormulaGuard } from './formulaGuard';
 import { type ClockTime, parseClockTime, parseUtcOffset, splitDateTime } from './timeCell';
 
@@ -54,6 +55,7 @@ export function createRowParser(
   headers: string[],
   mapping: ColumnMapping,
 ): (row: CsvRow) => ParsedRow {
+  const completeDuration = createDurationCompleter(headers, mapping.duration);
   const candidatesByText = new Map<string, DateCandidates | null>();
   // A header such as "Start (UTC)" gives the offset of the times below it.
   const headerOffsetsMs = headers.map((header) =>
@@ -113,7 +115,7 @@ export function createRowParser(
       note,
       start: parseDateTime(cells, 'startDate', 'startTime'),
       end: parseDateTime(cells, 'endDate', 'endTime'),
-      durationCell: getCell(cells, mapping, 'duration'),
+      durationCell: completeDuration(getCell(cells, mapping, 'duration'), cells),
       pausedCell: getCell(cells, mapping, 'paused'),
     };
   };
