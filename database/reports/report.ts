@@ -1,6 +1,5 @@
 import { MAX_ENTRY_SPAN_MS } from '@/constants/limits';
-import { getDayStart } from '@/domain/calendarDate';
-import type { DateRange } from '@/domain/dateRange';
+import { type DateRange, getRangeBounds } from '@/domain/dateRange';
 import { type CostedSpan, prorateEntryAfter } from '@/domain/proration';
 import type { TimeTotals } from '@/domain/totals';
 import type { SqlReader } from '@/types/database';
@@ -33,15 +32,6 @@ export interface Report {
   carryOversByBoundary: Map<number, CarryOver[]>;
 }
 
-function getBucketBounds({ startDate, endDate }: DateRange): BucketBounds {
-  return {
-    startDate,
-    endDate,
-    startMs: getDayStart(startDate).getTime(),
-    endMs: getDayStart(endDate, 1).getTime(),
-  };
-}
-
 function listCrossingEntries(
   reader: SqlReader,
   buckets: BucketBounds[],
@@ -61,7 +51,7 @@ function listCrossingEntries(
 }
 
 export async function prepareReport(reader: SqlReader, query: TimeReportQuery): Promise<Report> {
-  const buckets = query.buckets.map(getBucketBounds);
+  const buckets = query.buckets.map((bucket) => ({ ...bucket, ...getRangeBounds(bucket) }));
   const filter = buildRowFilter(query);
   const entries = await listCrossingEntries(reader, buckets, filter);
   const carryOvers = entries.map((entry) => ({
