@@ -17,6 +17,7 @@ interface MoneyListProps {
   projectId: string | null;
   selectedTransactionId: string | undefined;
   onChangeProject: (projectId: string | null) => void;
+  onAdd: (type: TransactionType) => void;
   onOpenTransaction: (target: TransactionTarget) => void;
 }
 
@@ -26,15 +27,12 @@ export function MoneyList({
   projectId,
   selectedTransactionId,
   onChangeProject,
+  onAdd,
   onOpenTransaction,
 }: MoneyListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [type, setType] = useState<TransactionType | null>(null);
   const filter = { type, projectId, range: null, searchText };
-
-  function openNewTransaction(): void {
-    onOpenTransaction({ type: type ?? 'expense', ...(projectId && { projectId }) });
-  }
 
   function clearFilters(): void {
     setType(null);
@@ -50,7 +48,7 @@ export function MoneyList({
           searchText={searchText}
           onChangeSearchText={setSearchText}
         >
-          <IconButton icon="add" label="New transaction" onPress={openNewTransaction} />
+          <IconButton icon="add" label="New transaction" onPress={() => onAdd(type ?? 'expense')} />
         </SearchableHeader>
       }
     >

@@ -22,10 +22,13 @@ export function MoneyScreen(): ReactNode {
   const [projectId, setProjectId] = useState<string | null>(null);
   const query = useQuery(loadMoneySummary, today, projectId);
   const isEmpty = query.data?.hasRecords === false;
-  const openNewTransaction = (type: TransactionType): void => pane.openEditor({ type });
 
   // A filter whose project has been deleted no longer applies.
   if (projectId && query.data?.projects.every(({ id }) => id !== projectId)) setProjectId(null);
+
+  function openNewTransaction(type: TransactionType): void {
+    pane.openEditor(projectId === null ? { type } : { type, projectId });
+  }
 
   return (
     <SplitView
@@ -41,6 +44,7 @@ export function MoneyScreen(): ReactNode {
           projectId={projectId}
           selectedTransactionId={pane.target?.id}
           onChangeProject={setProjectId}
+          onAdd={openNewTransaction}
           onOpenTransaction={pane.openEditor}
         />
       ) : (

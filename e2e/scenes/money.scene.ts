@@ -61,7 +61,8 @@ test('a new transaction', async ({ app, capture }) => {
   await app.fillField('Trailmark share in percent', '40');
   await app.pressButton('Save expense');
   await capture('transaction-invalid-split');
-  await app.selectOption('Income');
+  // Beside the pane, the list’s filter also has an "Income" option.
+  await app.getControl('radiogroup', 'Type').locator(app.getControl('radio', 'Income')).click();
   await app.pressButton('New category');
   await app.fillField('Category', 'Licences');
   await capture('transaction-income');
@@ -74,6 +75,7 @@ test('a new transaction', async ({ app, capture }) => {
   await capture('transaction-discard-dialog');
   await app.pressButton('Keep editing');
   await app.pressButton('Save and add another');
+  await app.getText('Income of $100.00 saved').waitFor();
   await capture('transaction-add-another');
 });
 
