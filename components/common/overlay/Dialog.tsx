@@ -9,6 +9,7 @@ import type { DialogOptions } from '@/contexts/DialogContext';
 import { normalizeName } from '@/domain/text';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { AppText } from '../AppText';
@@ -36,6 +37,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const [typedText, setTypedText] = useState('');
   const isConfirmed = normalizeName(typedText) === normalizeName(confirmationText ?? '');
+  const isLocked = useDoubleTapLock();
   const cancelDialog = (): void => onChoose(null);
   useBackHandler(cancelDialog);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
@@ -94,6 +96,8 @@ export function Dialog({
             </ScrollView>
           </View>
         </KeyboardAvoidingView>
+        {/* Receives the second tap of the double tap that opened the dialog. */}
+        {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </WindowOverlay>
   );
