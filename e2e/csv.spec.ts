@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { AppDriver } from './support/AppDriver';
-import { chooseCsvFile, readCsvFixture } from './support/csvFiles';
+import { readCsvFixture } from './support/csvFiles';
 import { expect, test } from './support/fixtures';
 
 async function downloadExport(app: AppDriver) {
@@ -13,7 +13,7 @@ async function downloadExport(app: AppDriver) {
 
 test('a Toggl file becomes projects and entries that survive a reload', async ({ app }) => {
   await app.open('/import-time');
-  await chooseCsvFile(app, 'toggl.csv', readCsvFixture('toggl-classic.csv'));
+  await app.chooseFile('toggl.csv', readCsvFixture('toggl-classic.csv'));
   await app.pressButton(/^Set your hourly rate/);
   await app.fillField('Default hourly rate', '60');
   await app.pressButton('Save rate');
@@ -29,7 +29,7 @@ test('a Toggl file becomes projects and entries that survive a reload', async ({
 
 test('Undo after a double tap on Import returns the app to its empty state', async ({ app }) => {
   await app.open('/import-time');
-  await chooseCsvFile(app, 'hours.csv', readCsvFixture('spreadsheet.csv'));
+  await app.chooseFile('hours.csv', readCsvFixture('spreadsheet.csv'));
   await app.getControl('button', 'Import 2 entries').dblclick({ delay: 100 });
 
   await app.pressButton('Undo import');
@@ -46,7 +46,7 @@ test('importing the downloaded time export adds nothing', async ({ app }) => {
   await app.pressButton('Close');
 
   await app.pressButton('Import time entries');
-  await chooseCsvFile(app, name, bytes);
+  await app.chooseFile(name, bytes);
 
   await expect(app.getText('You already have the entries in this file.')).toBeVisible();
   await expect(app.getControl('button', /^Rejected rows/)).toHaveCount(0);

@@ -1,4 +1,4 @@
-import { chooseCsvFile, readCsvFixture } from '../support/csvFiles';
+import { readCsvFixture } from '../support/csvFiles';
 import { test } from '../support/sceneFixtures';
 import { suspendStatement } from '../support/suspendStatement';
 
@@ -41,7 +41,7 @@ test('CSV import, from start to result', async ({ app, page, capture }) => {
   await app.open('/import-time');
   await capture('import-start');
   const resumeCheck = await suspendStatement(page, 'entry.start_ms IN');
-  await chooseCsvFile(app, 'Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
+  await app.chooseFile('Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
   await capture('import-checking');
   await resumeCheck();
   await capture('import-preview-no-rate');
@@ -65,25 +65,21 @@ test('CSV import, from start to result', async ({ app, page, capture }) => {
   await capture('import-result');
 
   await app.open('/import-time?storage=failing');
-  await chooseCsvFile(app, 'Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
+  await app.chooseFile('Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
   await capture('import-nothing-new');
   await app.pressButton('Duplicates, 3');
   await capture('import-duplicates');
   await app.closeSheet();
-  await chooseCsvFile(app, 'Harvest.csv', readCsvFixture('harvest.csv'));
+  await app.chooseFile('Harvest.csv', readCsvFixture('harvest.csv'));
   await app.pressButton('Import 3 entries');
   await capture('import-failed-save');
 });
 
 test('CSV import of invalid, ambiguous and extreme files', async ({ app, capture }) => {
   await app.open('/import-time?scenario=extreme');
-  await chooseCsvFile(
-    app,
-    'Hours.csv',
-    Buffer.from('Date,Hours,Note\n2025-04-03,1,Café', 'latin1'),
-  );
+  await app.chooseFile('Hours.csv', Buffer.from('Date,Hours,Note\n2025-04-03,1,Café', 'latin1'));
   await capture('import-refused');
-  await chooseCsvFile(app, 'Hours.csv', 'When,Project,Duration\n03/04/2025,Inkwell,90');
+  await app.chooseFile('Hours.csv', 'When,Project,Duration\n03/04/2025,Inkwell,90');
   await capture('import-question-columns');
   await app.pressButton('Date, None');
   await app.selectOption('When');
@@ -91,7 +87,7 @@ test('CSV import of invalid, ambiguous and extreme files', async ({ app, capture
   await app.selectOption('Day first');
   await capture('import-question-duration-unit');
 
-  await chooseCsvFile(app, 'Clockify_Time_Report_Detailed_01_01_2020-14_04_2023.csv', EXTREME_FILE);
+  await app.chooseFile('Clockify_Time_Report_Detailed_01_01_2020-14_04_2023.csv', EXTREME_FILE);
   await app.getControl('button', 'Import 1,140 entries').waitFor();
   await capture('import-preview-extreme');
   await app.pressButton(/^Shortened names/);

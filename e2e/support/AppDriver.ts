@@ -72,6 +72,14 @@ export class AppDriver {
     await this.page.locator('[role="dialog"]').waitFor({ state: 'detached' });
   }
 
+  async chooseFile(name: string, content: string | Buffer) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(/^(Choose a|Choose another|Change) file$/);
+    await (
+      await fileChooser
+    ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
   fillField(label: ControlName, text: string) {
     return this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }

@@ -16,10 +16,6 @@ export async function exportBackupFile(app: AppDriver): Promise<TransferredFile>
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
 }
 
-export async function chooseBackupFile(app: AppDriver, file: TransferredFile) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton(/^Choose (a|another) file$/),
-  ]);
-  await chooser.setFiles({ ...file, mimeType: 'application/json' });
+export function chooseBackupFile(app: AppDriver, file: TransferredFile) {
+  return app.chooseFile(file.name, file.buffer);
 }
