@@ -19,10 +19,14 @@ import { calculateProfit } from '@/domain/profit';
 import { useQuery } from '@/hooks/useQuery';
 import { formatDuration } from '@/utils/durationFormat';
 
+/** Prevents a line break between a minus sign and the currency symbol. */
+const WORD_JOINER = '\u2060';
+
 function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactNode {
   const { formatMoney } = useFormatter();
   const { restoreProject } = useProjectActions();
-  const profitText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
+  const amountText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
+  const profitText = amountText.replace('−', `−${WORD_JOINER}`);
   return (
     <View style={styles.row}>
       <ProjectMonogram project={project} />

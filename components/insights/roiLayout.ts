@@ -22,8 +22,8 @@ const INLINE_LAYOUT: RoiLayout = {
   rowHeight: 46,
   textAlignment: 'center',
   nameWidth: '38%',
-  valueWidth: '24%',
-  barInsets: { left: '38%', right: '24%' },
+  valueWidth: '27%',
+  barInsets: { left: '38%', right: '27%' },
 };
 
 /** The bar is below the name and the value. */

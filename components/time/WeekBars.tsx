@@ -17,6 +17,7 @@ import { getSeriesColor } from './weekLabels';
 const COMPACT_PLOT_HEIGHT = 60;
 const PLOT_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_WIDTH = 56;
 /** A full-height bar is at least this long, so that a few minutes do not look like a full day. */
 const MIN_SCALE_MS = 2 * HOUR_MS;
 
@@ -73,7 +74,7 @@ export function WeekBars({ summary: { days, series } }: { summary: WeekSummary }
 const useStyles = createThemedStyles(({ colors }) => ({
   days: { flexDirection: 'row', gap: SPACING.md },
   day: { flex: 1, gap: 6 },
-  plot: { justifyContent: 'flex-end' },
+  plot: { width: '100%', maxWidth: MAX_BAR_WIDTH, alignSelf: 'center', justifyContent: 'flex-end' },
   bar: { flexDirection: 'column-reverse', gap: 1.5, borderRadius: 6, overflow: 'hidden' },
   emptyBar: { flex: 1, borderRadius: RADIUS.round, backgroundColor: colors.controlBackground },
 }));
