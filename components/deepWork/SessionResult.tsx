@@ -17,10 +17,11 @@ import { formatTrackerSubject } from '@/utils/trackerFormat';
 
 import { ProgressRing, RING_TRANSITION_MS } from './ProgressRing';
 
+/** With less space than this, the ring is omitted so that the note field stays visible. */
 const MIN_RING_SIZE = 72;
 const MAX_RING_SIZE = 168;
 /** Window height that the other parts of the summary need. */
-const RESERVED_HEIGHT = 490;
+const RESERVED_HEIGHT = 540;
 
 export interface SessionResultProps extends TrackerSubject {
   session: DeepWorkSession;
@@ -31,7 +32,7 @@ export interface SessionResultProps extends TrackerSubject {
 export function SessionResult({ session, entry, ...subject }: SessionResultProps): ReactNode {
   const { formatDateTime, formatMoney, formatTime } = useFormatter();
   const { height } = useWindowDimensions();
-  const ringSize = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, height - RESERVED_HEIGHT));
+  const ringSize = Math.min(MAX_RING_SIZE, height - RESERVED_HEIGHT);
   const focusedMs = getEntryDurationMs(entry);
   const figures = [
     { label: 'Focused', value: formatDuration(focusedMs) },
@@ -42,16 +43,18 @@ export function SessionResult({ session, entry, ...subject }: SessionResultProps
   return (
     <>
       <View style={styles.outcome}>
-        <ProgressRing
-          size={ringSize}
-          strokeWidth={ringSize / 16}
-          fraction={focusedMs / getPlannedMs(session)}
-          color="positive"
-        >
-          <Animated.View entering={ZoomIn.delay(RING_TRANSITION_MS / 2).duration(TRANSITION_MS)}>
-            <Icon name="checkmark" size={ringSize / 2} color="positive" />
-          </Animated.View>
-        </ProgressRing>
+        {ringSize >= MIN_RING_SIZE && (
+          <ProgressRing
+            size={ringSize}
+            strokeWidth={ringSize / 16}
+            fraction={focusedMs / getPlannedMs(session)}
+            color="positive"
+          >
+            <Animated.View entering={ZoomIn.delay(RING_TRANSITION_MS / 2).duration(TRANSITION_MS)}>
+              <Icon name="checkmark" size={ringSize / 2} color="positive" />
+            </Animated.View>
+          </ProgressRing>
+        )}
         <View style={styles.titles}>
           <AppText role="heading" variant="screenTitle" isCentered>
             {session.state === 'completed' ? 'Session complete' : 'Session ended early'}
