@@ -105,14 +105,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   slot: { flex: 1 },
   addSlot: { flex: 0.8 },
-  addButton: {
-    position: 'absolute',
-    top: 0,
-    bottom: 10,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  // `gap` puts the label on the baseline of the tab labels.
+  addButton: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center', gap: 5 },
   addCircle: {
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,

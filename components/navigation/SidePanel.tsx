@@ -38,6 +38,7 @@ export function SidePanel({ width, padding, footer, children }: SidePanelProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
+    gap: SPACING.sm,
     borderRightWidth: StyleSheet.hairlineWidth,
     borderRightColor: colors.divider,
     backgroundColor: colors.cardBackground,
