@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/common/Screen';
-import { MAX_FORM_WIDTH, SPACING } from '@/constants/theme';
+import { MAX_FORM_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { type FormHost, FormHostContext } from '@/contexts/FormHostContext';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayoutSize } from '@/hooks/useLayout';
 
@@ -12,8 +13,10 @@ import { RestoreSteps } from './RestoreSteps';
 
 /** Hosts the restore flow while the database cannot be opened and no route is mounted. */
 export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const heightStyle = useLayoutSize() === 'compact' ? styles.fill : styles.centered;
+  const isCompact = useLayoutSize() === 'compact';
+  const paddingBottom = Math.max(insets.bottom, isCompact ? SPACING.md : SPACING.xl);
   useBackHandler(onClose);
   const formHost: FormHost = {
     kind: 'modal',
@@ -26,7 +29,7 @@ export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): Rea
     <Screen>
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.column, heightStyle, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+        style={[styles.column, isCompact ? styles.fill : styles.card, { paddingBottom }]}
       >
         <FormHostContext value={formHost}>
           <RestoreSteps onDone={onClose} />
@@ -36,8 +39,16 @@ export function RecoveryRestoreScreen({ onClose }: { onClose: () => void }): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   column: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
-  centered: { flexShrink: 1, marginVertical: 'auto' },
-});
+  card: {
+    flexShrink: 1,
+    marginVertical: 'auto',
+    paddingTop: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    boxShadow: shadows.floating,
+  },
+}));
