@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useSummaryRequest } from '@/components/deepWork/useSummaryRequest';
@@ -12,13 +12,12 @@ import {
 import { TrackerSheetsContext } from '@/contexts/TrackerSheetsContext';
 import { findLiveTracker } from '@/database/liveTracker';
 import { listTrackableProjects } from '@/database/trackerChoices';
-import type { LiveTimer, TrackerSetup } from '@/domain/liveTracker';
+import type { LiveTimer, LiveTracker, TrackerSetup } from '@/domain/liveTracker';
 import { useAction } from '@/hooks/useAction';
-import { useForegroundListener } from '@/hooks/useForegroundListener';
-import { useQuery } from '@/hooks/useQuery';
 import { startTimer } from '@/services/timer';
 import { logError } from '@/utils/logError';
 
+import { LiveTrackerLoader } from './LiveTrackerLoader';
 import { TrackerMonitor } from './TrackerMonitor';
 import { useSheetRequest } from './useSheetRequest';
 import { useStartFlow } from './useStartFlow';
@@ -27,17 +26,13 @@ import { useStopFlow } from './useStopFlow';
 /** Provides the live tracker and its actions. `TrackerSheets` renders the sheets that they open. */
 export function TrackerProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const { data: liveTracker = null, hasError, retry } = useQuery(findLiveTracker);
+  const [liveTracker, setLiveTracker] = useState<LiveTracker | null>(null);
   const [setupRequest, showSetupSheet] = useSheetRequest<Partial<TrackerSetup>>();
   const [timerRequest, showTimerSheet] = useSheetRequest<LiveTimer>();
   const [stopAtRequest, showStopAtSheet] = useSheetRequest<LiveTimer>();
   const runStopFlow = useStopFlow(showTimerSheet, showStopAtSheet);
   const runStartFlow = useStartFlow(runStopFlow);
   const requestSummary = useSummaryRequest();
-
-  useForegroundListener(() => {
-    if (hasError) retry();
-  });
 
   async function quickStartTimer(options: StartTimerOptions): Promise<void> {
     const { projectId, note = '' } = options;
@@ -67,6 +62,7 @@ export function TrackerProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <LiveTrackerContext value={liveTracker}>
+      <LiveTrackerLoader onLoad={setLiveTracker} />
       <TrackerActionsContext value={actions}>
         <TrackerSheetsContext value={{ setupRequest, timerRequest, stopAtRequest, runStartFlow }}>
           {children}
