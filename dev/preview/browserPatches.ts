@@ -7,6 +7,7 @@ const PREVIEW_CSS = `
   @media (max-width: 375px) { div[style*='safe-area-inset-top'] { padding: 20px 0 0 !important; } }
   @media (min-width: 700px) { div[style*='safe-area-inset-top'] { padding: 24px 0 20px !important; } }
   * { scrollbar-width: none; }
+  [role='img'], [role='img'] * { touch-action: pan-y !important; }
   input, textarea { outline: none; }
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased; }
 `;
@@ -37,4 +38,10 @@ export function applyBrowserPatches(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+
+  // A browser scrolls to a focused field even while its sheet slides in, which displaces the sheet.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling() {
+    focus.call(this, { preventScroll: this.closest('[role="dialog"]') !== null });
+  };
 }

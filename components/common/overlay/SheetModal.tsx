@@ -94,7 +94,7 @@ export function SheetModal({
   }
 
   const topInset = insets.top + SPACING.md;
-  const bottomInset = isDetached ? insets.bottom + SPACING.lg : 0;
+  const bottomInset = isDetached ? Math.max(insets.bottom, SPACING.md) : 0;
   const maxHeight = height - topInset - bottomInset;
   const paddingBottom = isDetached ? SPACING.lg : Math.max(insets.bottom, SPACING.lg);
 
