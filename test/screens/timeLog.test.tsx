@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { MINUTE_MS } from '@/constants/time';
 import { findLiveTracker } from '@/database/liveTracker';
 
 import { advanceClock, setClock } from '../clock';
 import { applyFilter, deleteRow, searchList } from '../listActions';
-import { renderApp, returnToForeground } from '../renderApp';
+import { returnToForeground } from '../renderApp';
 import {
   ARCHIVED_ACTIVITY,
   ARCHIVED_PROJECT,
@@ -17,32 +15,8 @@ import {
   SUPPORT,
   TRAILMARK,
 } from '../timeLogFixtures';
-import { fillField, flushUpdates, pressButton } from '../userActions';
-
-const TABLES_ROW = /^Tables, /;
-const INBOX_ROW = /^Inbox, /;
-
-function renderLog(options: Parameters<typeof renderApp>[0] = {}) {
-  const entries = [
-    buildEntryAt('2027-01-21T09:00', 150, { note: 'Tables\nSecond line' }),
-    buildEntryAt('2027-01-21T11:15', 45, {
-      note: 'Inbox',
-      projectId: TRAILMARK.id,
-      activityId: SUPPORT.id,
-    }),
-    buildEntryAt('2027-01-17T09:00', 50, {
-      note: 'Essay',
-      source: 'deepwork',
-      projectId: ARCHIVED_PROJECT.id,
-      activityId: ARCHIVED_ACTIVITY.id,
-    }),
-  ];
-  return renderApp({ url: '/time', ...buildLogOptions(entries), ...options });
-}
-
-function listRowTitles() {
-  return ['Tables', 'Inbox', 'Essay'].filter((title) => screen.queryByText(title));
-}
+import { listRowTitles, renderLog, TABLES_ROW } from '../timeLogScreen';
+import { pressButton } from '../userActions';
 
 describe('rows', () => {
   test('a day’s heading has its total', async () => {
@@ -231,69 +205,6 @@ describe('week chart', () => {
 
     expect(screen.getByText('This week')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
-  });
-});
-
-describe('editor pane', () => {
-  test('a wide window shows the editor beside the list', async () => {
-    await renderLog({ windowSize: 'wide' });
-
-    await pressButton(INBOX_ROW);
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Inbox');
-    expect(listRowTitles()).toHaveLength(3);
-  });
-
-  test('the row of the open entry has the selected state', async () => {
-    await renderLog({ windowSize: 'wide' });
-
-    await pressButton(INBOX_ROW);
-
-    expect(screen.getByRole('button', { name: INBOX_ROW })).toBeSelected();
-  });
-
-  test('opening another entry asks before it discards changes', async () => {
-    await renderLog({ windowSize: 'wide' });
-    await pressButton(INBOX_ROW);
-    await fillField('Note', 'Unsaved');
-
-    await pressButton(TABLES_ROW);
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved');
-  });
-
-  test('the pane shows a change that another form saves', async () => {
-    const context = await renderLog({ windowSize: 'wide' });
-    const [inboxEntry] = await readLogPage(context);
-    await pressButton(INBOX_ROW);
-
-    await act(() => router.push(`/time-entry?id=${inboxEntry?.id}`));
-    await flushUpdates();
-    await fillField('Duration', '2h');
-    await pressButton('Save entry');
-
-    expect(screen.getByLabelText('Duration')).toHaveDisplayValue('2h 00m');
-  });
-
-  test('Android Back closes the pane', async () => {
-    await renderLog({ windowSize: 'wide' });
-    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-    await pressButton(INBOX_ROW);
-    const pressBack = addListenerSpy.mock.lastCall?.[1] as () => void;
-
-    await act(() => pressBack());
-
-    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
-  });
-
-  test('deleting the open entry from the list closes the pane', async () => {
-    await renderLog({ windowSize: 'wide' });
-    await pressButton(INBOX_ROW);
-
-    await deleteRow(INBOX_ROW);
-
-    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
   });
 });
 
