@@ -48,5 +48,11 @@ module.exports = defineConfig({
     createSceneProject('screenshots', 'screenshot', 'tablet', 'dark'),
     createSceneProject('screenshots', 'screenshot', 'small', 'light'),
     createSceneProject('screenshots', 'screenshot', 'portrait', 'light'),
+    {
+      name: 'benchmark',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: { viewport: VIEWPORTS.phone },
+    },
   ],
 });
