@@ -20,7 +20,7 @@ const TOP_ANGLE_DEGREES = -90;
 const SLICE_GAP = 2;
 const UNSELECTED_OPACITY = 0.25;
 
-export interface Slice extends Share {
+interface Slice extends Share {
   /** A colour of the project palette. */
   color: string;
 }

@@ -31,7 +31,7 @@ const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${STATIC_PORT}`
 const WEB_SERVER = process.env.PREVIEW_URL
   ? undefined
   : {
-      command: `npm run build:preview && sirv dev/dist --single --quiet --port ${STATIC_PORT}`,
+      command: `npm run build:preview && npm run serve:preview -- --port ${STATIC_PORT}`,
       cwd: path.resolve(__dirname, '../..'),
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: PREVIEW_URL,
