@@ -17,11 +17,11 @@ import { useLayoutSize } from '@/hooks/useLayout';
 
 import { Scrim } from './Scrim';
 import { SheetContent, type SheetContentProps } from './SheetContent';
-import { WindowOverlay } from './WindowOverlay';
+import { useSheetContainer } from './useSheetContainer';
 
 /** The library's default spring settles slowly, and the backdrop takes touches until it has. */
 const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
-const DISMISS_RETRY_INTERVAL_MS = 500;
+const DISMISS_TIMEOUT_MS = 500;
 
 export interface SheetProps extends Omit<SheetContentProps, 'paddingBottom'> {
   /** Keeps the maximum height, for content whose length changes while the user types. */
@@ -66,6 +66,7 @@ export function SheetModal({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isDetached = useLayoutSize() !== 'compact';
+  const container = useSheetContainer();
   const modalRef = useRef<BottomSheetModal>(null);
 
   // The library calls the callback of the render that preceded the closing animation.
@@ -81,11 +82,11 @@ export function SheetModal({
       modalRef.current?.present();
       return undefined;
     }
-    // The library drops a dismissal that precedes its opening animation or that a drag interrupts.
-    const dismissModal = (): void => modalRef.current?.dismiss();
-    const intervalId = setInterval(dismissModal, DISMISS_RETRY_INTERVAL_MS);
-    dismissModal();
-    return () => clearInterval(intervalId);
+    // The library drops a dismissal that precedes its opening animation, and does not report one
+    // whose animation is interrupted.
+    const timeoutId = setTimeout(() => onDismissedRef.current(), DISMISS_TIMEOUT_MS);
+    modalRef.current?.dismiss();
+    return () => clearTimeout(timeoutId);
   }, [isOpen]);
 
   function handleDismiss(): void {
@@ -106,7 +107,7 @@ export function SheetModal({
       accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
-      containerComponent={WindowOverlay}
+      containerComponent={container}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={[styles.background, !isDetached && styles.attachedBackground]}
