@@ -1,10 +1,11 @@
 import type { DeviceLocale } from '@/types/deviceLocale';
 import type { DateFormatter } from '@/utils/dateFormat';
+import type { DurationFormatter } from '@/utils/durationFormat';
 import type { NumberFormatter } from '@/utils/numberFormat';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export type Formatter = NumberFormatter & DateFormatter;
+export type Formatter = NumberFormatter & DateFormatter & DurationFormatter;
 
 export const [FormatterContext, useFormatter] =
   createRequiredContext<Formatter>('FormatterContext');

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 
 import {
+  createDurationFormatter,
   formatClock,
   formatCountdown,
   formatDuration,
@@ -44,4 +45,10 @@ test.each([
   [90 * MINUTE_MS, '1:30:00'],
 ])('formatCountdown formats %d ms as %s', (remainingMs, expectedText) => {
   expect(formatCountdown(remainingMs)).toBe(expectedText);
+});
+
+test('formatTotalDuration groups the digits of the hours', () => {
+  const { formatTotalDuration } = createDurationFormatter(new Intl.NumberFormat('de-DE').format);
+
+  expect(formatTotalDuration(12_345 * HOUR_MS + 30 * MINUTE_MS)).toBe('12.345h 30m');
 });

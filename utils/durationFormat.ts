@@ -19,6 +19,23 @@ export function formatShortDuration(durationMs: number): string {
   return formatDuration(durationMs).replace(' 00m', '');
 }
 
+/** Formats sums, whose hours can need digit grouping: "12,345h 30m". */
+export interface DurationFormatter {
+  formatTotalDuration: (durationMs: number) => string;
+  formatShortTotalDuration: (durationMs: number) => string;
+}
+
+export function createDurationFormatter(
+  formatNumber: (value: number) => string,
+): DurationFormatter {
+  const groupHours = (text: string): string =>
+    text.replace(/^\d{4,}/, (hours) => formatNumber(Number(hours)));
+  return {
+    formatTotalDuration: (durationMs) => groupHours(formatDuration(durationMs)),
+    formatShortTotalDuration: (durationMs) => groupHours(formatShortDuration(durationMs)),
+  };
+}
+
 /** A running clock: "0:42:18". A negative duration shows as zero. */
 export function formatClock(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / SECOND_MS));

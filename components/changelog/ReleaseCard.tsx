@@ -13,7 +13,6 @@ import type { ChangelogEntry } from '@/database/changelog';
 import { calculateCost } from '@/domain/profit';
 import { getReleaseTitle } from '@/domain/release';
 import { formatDate } from '@/utils/dateFormat';
-import { formatShortDuration } from '@/utils/durationFormat';
 
 import { ReleaseNotes, WHY_LABEL } from './ReleaseNotes';
 
@@ -28,7 +27,7 @@ function formatEffort({ effort, previousRelease }: ChangelogEntry, formatter: Fo
   const costMinor = calculateCost(effort);
   const costText = formatter.formatShortMoney(costMinor);
   if (effort.durationMs > 0) {
-    return `${formatShortDuration(effort.durationMs)} and ${costText} ${startText}`;
+    return `${formatter.formatShortTotalDuration(effort.durationMs)} and ${costText} ${startText}`;
   }
   return `${costMinor > 0 ? costText : 'No time or cost'} ${startText}`;
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { DateRange } from '@/domain/dateRange';
-import { formatDuration } from '@/utils/durationFormat';
 
 import { SummaryCard } from './SummaryCard';
 
@@ -14,13 +13,13 @@ interface EntrySummaryCardProps {
 }
 
 export function EntrySummaryCard({ totals, ...cardProps }: EntrySummaryCardProps): ReactNode {
-  const { formatCount, formatMoney } = useFormatter();
+  const { formatCount, formatMoney, formatTotalDuration } = useFormatter();
   return (
     <SummaryCard
       {...cardProps}
       headline={formatCount(totals.entryCount, 'entry', 'entries')}
       figures={[
-        { label: 'Time', value: formatDuration(totals.durationMs) },
+        { label: 'Time', value: formatTotalDuration(totals.durationMs) },
         { label: 'Time cost', value: formatMoney(totals.costMinor) },
       ]}
     />

@@ -17,13 +17,12 @@ import { useFormatter, useToday } from '@/contexts/LocaleContext';
 import { type ArchivedProject, loadArchivedProjects } from '@/database/archivedProjects';
 import { calculateProfit } from '@/domain/profit';
 import { useQuery } from '@/hooks/useQuery';
-import { formatDuration } from '@/utils/durationFormat';
 
 /** Prevents a line break between a minus sign and the currency symbol. */
 const WORD_JOINER = '\u2060';
 
 function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactNode {
-  const { formatMoney } = useFormatter();
+  const { formatMoney, formatTotalDuration } = useFormatter();
   const { restoreProject } = useProjectActions();
   const amountText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
   const profitText = amountText.replace('−', `−${WORD_JOINER}`);
@@ -33,7 +32,7 @@ function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactN
       <View style={styles.project}>
         <ListRow
           label={project.name}
-          detail={`${formatDuration(allTimeTotals.durationMs)} · Profit ${profitText}`}
+          detail={`${formatTotalDuration(allTimeTotals.durationMs)} · Profit ${profitText}`}
           trailing={null}
           onPress={() => router.navigate(`/projects/${project.id}`)}
         />

@@ -19,7 +19,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { DashboardPeriod, ProjectOverview } from '@/database/dashboard';
 import { calculateCost, calculateProfit, calculateRoiPercent } from '@/domain/profit';
 import { useLayoutSize } from '@/hooks/useLayout';
-import { formatDuration } from '@/utils/durationFormat';
 import { getProjectColors } from '@/utils/projectColors';
 
 import { describeProgress, formatLatestRelease } from './projectCardLabels';
@@ -46,7 +45,7 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
   const releaseText = formatLatestRelease(latestRelease, today, formatter);
   const progress = describeProgress(overview, period, formatter);
   const figures = [
-    { label: 'Time', value: formatDuration(totals.durationMs) },
+    { label: 'Time', value: formatter.formatTotalDuration(totals.durationMs) },
     { label: 'Cost', value: formatter.formatShortMoney(calculateCost(totals)) },
     { label: 'Income', value: formatter.formatShortMoney(totals.incomeMinor) },
   ];

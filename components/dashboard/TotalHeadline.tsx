@@ -10,7 +10,6 @@ import { useFormatter } from '@/contexts/LocaleContext';
 import { calculateCashProfit, calculateEarnedPerHour } from '@/domain/profit';
 import type { Totals } from '@/domain/totals';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatDuration } from '@/utils/durationFormat';
 
 import { PERIOD_OPTIONS, type PeriodSelectionProps } from './periodOptions';
 
@@ -20,7 +19,7 @@ interface TotalHeadlineProps extends PeriodSelectionProps {
 
 /** The total of all projects on phones. */
 export function TotalHeadline({ totals, period, onPeriodChange }: TotalHeadlineProps): ReactNode {
-  const { formatShortMoney } = useFormatter();
+  const { formatShortMoney, formatTotalDuration } = useFormatter();
   const periodSheet = useDisclosure();
   const cashProfitText = formatShortMoney(calculateCashProfit(totals), { signed: true });
   const earnedPerHourText = formatShortMoney(calculateEarnedPerHour(totals));
@@ -37,7 +36,7 @@ export function TotalHeadline({ totals, period, onPeriodChange }: TotalHeadlineP
       </View>
       <FigureRow
         figures={[
-          { kind: 'time', label: 'Time', value: formatDuration(totals.durationMs) },
+          { kind: 'time', label: 'Time', value: formatTotalDuration(totals.durationMs) },
           { kind: 'cashProfit', label: 'Cash profit', value: cashProfitText },
           { kind: 'earnedPerHour', label: 'Per hour', value: earnedPerHourText },
         ]}

@@ -7,7 +7,6 @@ import { useFormatter } from '@/contexts/LocaleContext';
 import type { Totals } from '@/domain/totals';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
-import { formatDuration } from '@/utils/durationFormat';
 
 /** The total of all projects on tablets. */
 export function TotalTiles({ totals }: { totals: Totals }): ReactNode {
@@ -17,7 +16,7 @@ export function TotalTiles({ totals }: { totals: Totals }): ReactNode {
   const { profit, cashProfit, earnedPerHour } = buildProfitTiles(totals, rateMinor, formatter);
   const time: Tile = {
     kind: 'time',
-    value: formatDuration(totals.durationMs),
+    value: formatter.formatTotalDuration(totals.durationMs),
     caption: `Worth ${formatter.formatShortMoney(totals.timeCostMinor)}`,
   };
   return (

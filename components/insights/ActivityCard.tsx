@@ -6,9 +6,8 @@ import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
 import { SPACING } from '@/constants/theme';
 import { HOUR_MS } from '@/constants/time';
-import { useFormatter } from '@/contexts/LocaleContext';
+import { type Formatter, useFormatter } from '@/contexts/LocaleContext';
 import { limitShares, listShares } from '@/domain/charts/shares';
-import { formatDuration, formatShortDuration } from '@/utils/durationFormat';
 
 import { ChartCard, ChartMessage, type InsightsCardProps } from './ChartCard';
 import { LAST_SLICE_COLOR, SLICE_COLORS } from './chartColors';
@@ -25,8 +24,8 @@ function getSliceColor(index: number): string {
   return SLICE_COLORS[index] ?? LAST_SLICE_COLOR;
 }
 
-function formatCenterDuration(durationMs: number): string {
-  return formatShortDuration(
+function formatCenterDuration(durationMs: number, formatter: Formatter): string {
+  return formatter.formatShortTotalDuration(
     durationMs < MIN_WHOLE_HOURS_MS ? durationMs : Math.round(durationMs / HOUR_MS) * HOUR_MS,
   );
 }
@@ -58,18 +57,22 @@ export function ActivityCard({ insights, dataKey }: InsightsCardProps): ReactNod
       accessory={
         shares.length > slices.length && (
           <ShowAllButton sheetTitle={TITLE} itemCount={shares.length} itemNoun="activities">
-            <ShareList shares={shares} formatValue={formatDuration} getColor={getSliceColor} />
+            <ShareList
+              shares={shares}
+              formatValue={formatter.formatTotalDuration}
+              getColor={getSliceColor}
+            />
           </ShowAllButton>
         )
       }
     >
       <View style={styles.content}>
         <DonutChart
-          summary={`${TITLE}. ${formatDuration(totalMs)} tracked. ${slicesText}.`}
+          summary={`${TITLE}. ${formatter.formatTotalDuration(totalMs)} tracked. ${slicesText}.`}
           dataKey={dataKey}
           slices={slices}
           getCenterText={(slice) => ({
-            figure: formatCenterDuration(slice?.value ?? totalMs),
+            figure: formatCenterDuration(slice?.value ?? totalMs, formatter),
             caption: slice?.label ?? 'tracked',
           })}
         />
@@ -82,7 +85,7 @@ export function ActivityCard({ insights, dataKey }: InsightsCardProps): ReactNod
                   {slice.label}
                 </AppText>
                 <AppText variant="micro" color="textMuted">
-                  {formatDuration(slice.value)}
+                  {formatter.formatTotalDuration(slice.value)}
                 </AppText>
               </View>
               <AppText variant="caption" color="textMuted" isTabular>

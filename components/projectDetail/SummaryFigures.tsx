@@ -5,7 +5,6 @@ import { type Figure, FigureRow } from '@/components/figures/FigureRow';
 import { type Formatter, useFormatter } from '@/contexts/LocaleContext';
 import { calculateCashProfit, calculateEarnedPerHour } from '@/domain/profit';
 import type { Totals } from '@/domain/totals';
-import { formatDuration } from '@/utils/durationFormat';
 import { NO_VALUE } from '@/utils/numberFormat';
 
 /** The window width, in points, that three columns need for each character of their values. */
@@ -14,7 +13,10 @@ const WIDTH_PER_CHARACTER = 39;
 const MAX_EFFECTIVE_WIDTH = 470;
 
 /** Each row has two sums, then a derived figure. */
-function buildThreeColumnRows(totals: Totals, { formatMoney }: Formatter): Figure[][] {
+function buildThreeColumnRows(
+  totals: Totals,
+  { formatMoney, formatTotalDuration }: Formatter,
+): Figure[][] {
   const cashProfitText = formatMoney(calculateCashProfit(totals), { signed: true });
   const earnedPerHourMinor = calculateEarnedPerHour(totals);
   const perHourText = earnedPerHourMinor === null ? NO_VALUE : formatMoney(earnedPerHourMinor);
@@ -25,7 +27,7 @@ function buildThreeColumnRows(totals: Totals, { formatMoney }: Formatter): Figur
       { kind: 'cashProfit', label: 'Cash profit', value: cashProfitText },
     ],
     [
-      { kind: 'time', label: 'Time', value: formatDuration(totals.durationMs) },
+      { kind: 'time', label: 'Time', value: formatTotalDuration(totals.durationMs) },
       { kind: 'timeCost', label: 'Time cost', value: formatMoney(totals.timeCostMinor) },
       { kind: 'earnedPerHour', label: 'Per hour', value: perHourText },
     ],

@@ -5,16 +5,15 @@ import { Notice } from '@/components/common/Notice';
 import { RowGroup } from '@/components/common/RowGroup';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { ProjectUsage } from '@/database/projectUsage';
-import { formatDuration } from '@/utils/durationFormat';
 
 /** Lists what a project's deletion removes and what it moves to other projects. */
 export function DeletionSummary({ usage }: { usage: ProjectUsage }): ReactNode {
-  const { formatCount, formatMoney, formatNumber } = useFormatter();
+  const { formatCount, formatMoney, formatNumber, formatTotalDuration } = useFormatter();
   const rows = [
     {
       quantity: usage.entryCount,
       label: formatCount(usage.entryCount, 'time entry', 'time entries'),
-      value: formatDuration(usage.durationMs),
+      value: formatTotalDuration(usage.durationMs),
     },
     { quantity: usage.incomeMinor, label: 'Income', value: formatMoney(usage.incomeMinor) },
     {

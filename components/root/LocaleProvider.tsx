@@ -6,6 +6,7 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useForegroundListener } from '@/hooks/useForegroundListener';
 import { useSettings } from '@/hooks/useSettings';
 import { createDateFormatter } from '@/utils/dateFormat';
+import { createDurationFormatter } from '@/utils/durationFormat';
 import { createNumberFormatter } from '@/utils/numberFormat';
 
 export function LocaleProvider({ children }: { children: ReactNode }): ReactNode {
@@ -17,11 +18,12 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactNode
 
   const numberFormatter = createNumberFormatter(locale.languageTag, currency);
   const dateFormatter = createDateFormatter(today, locale.uses24HourClock);
+  const durationFormatter = createDurationFormatter(numberFormatter.formatNumber);
 
   return (
     <DeviceLocaleContext value={locale}>
       <TodayContext value={today}>
-        <FormatterContext value={{ ...numberFormatter, ...dateFormatter }}>
+        <FormatterContext value={{ ...numberFormatter, ...dateFormatter, ...durationFormatter }}>
           {children}
         </FormatterContext>
       </TodayContext>
