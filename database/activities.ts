@@ -1,5 +1,5 @@
 import type { Activity } from '@/domain/activity';
-import { normalizeName } from '@/domain/text';
+import { compareNames, normalizeName } from '@/domain/text';
 import type { SqlParameters, SqlReader, SqlWriter } from '@/types/database';
 
 import { SESSION_HAS_ENDED } from './deepWorkSessions';
@@ -16,7 +16,7 @@ function convertToRow(activity: Activity): Row {
 
 async function selectActivities(
   reader: SqlReader,
-  clause: string,
+  clause = '',
   parameters?: SqlParameters,
 ): Promise<Activity[]> {
   const rows = await reader.getAll<{ id: string; name: string; archived: number }>(
@@ -27,8 +27,9 @@ async function selectActivities(
 }
 
 /** Returns active and archived activities, by name. */
-export function listActivities(reader: SqlReader): Promise<Activity[]> {
-  return selectActivities(reader, 'ORDER BY name_key');
+export async function listActivities(reader: SqlReader): Promise<Activity[]> {
+  const activities = await selectActivities(reader);
+  return activities.sort((first, second) => compareNames(first.name, second.name));
 }
 
 export async function findActivityByName(

@@ -14,6 +14,9 @@ export function normalizeName(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
 
+/** Orders names as the device's language does, and the numbers in them by value. */
+export const compareNames = new Intl.Collator(undefined, { numeric: true }).compare;
+
 /** Folds case for substring search, including "ß", the dotted "İ" and the word-final "ς". */
 export function normalizeSearchText(text: string): string {
   return normalizeName(text.toUpperCase()).replaceAll('ς', 'σ').replaceAll('i\u0307', 'i');
