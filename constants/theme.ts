@@ -117,11 +117,16 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For text in pinned headers, which would otherwise leave little space for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 26, xxl: 42 } as const;
 
 export const RADIUS = { control: 12, group: 16, card: 20, sheet: 26, round: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+
+export const HEADER_HEIGHT = MIN_TOUCH_SIZE + SPACING.md;
 
 /** Maximum width of forms, sheets and toasts. */
 export const MAX_FORM_WIDTH = 560;

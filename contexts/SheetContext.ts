@@ -1,4 +1,10 @@
-import { createContext } from 'react';
+import { createContext, type RefObject } from 'react';
+import type { ViewInstance } from 'react-native';
 
-/** True inside a bottom sheet, where text inputs must report their focus to the sheet. */
-export const IsInSheetContext = createContext(false);
+interface EnclosingSheet {
+  /** The sheet scrolls this row into view when it opens. */
+  selectedOptionRef: RefObject<ViewInstance | null>;
+}
+
+/** Null outside a bottom sheet. */
+export const SheetContext = createContext<EnclosingSheet | null>(null);

@@ -22,3 +22,20 @@ export function createObservable<Value>(initialValue: Value): Observable<Value> 
     },
   };
 }
+
+interface ObservableList<Item> extends Omit<Observable<Item[]>, 'setValue'> {
+  /** Appends `item`, and returns the function that removes it. */
+  addItem: (item: Item) => () => void;
+}
+
+export function createObservableList<Item>(): ObservableList<Item> {
+  const { getValue, setValue, subscribe } = createObservable<Item[]>([]);
+  return {
+    getValue,
+    subscribe,
+    addItem(item) {
+      setValue([...getValue(), item]);
+      return () => setValue(getValue().toSpliced(getValue().indexOf(item), 1));
+    },
+  };
+}

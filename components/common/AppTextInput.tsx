@@ -3,7 +3,7 @@ import { type ComponentType, type ReactNode, type Ref, use } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/theme';
-import { IsInSheetContext } from '@/contexts/SheetContext';
+import { SheetContext } from '@/contexts/SheetContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
@@ -18,7 +18,7 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<AppTextInputProps>;
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const Input = use(SheetContext) ? SheetTextInput : TextInput;
   return (
     <Input
       placeholderTextColor={colors.textMuted}

@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADIUS.round,

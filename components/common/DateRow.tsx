@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
-import { IsInSheetContext } from '@/contexts/SheetContext';
+import { SheetContext } from '@/contexts/SheetContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getCalendarDate, getDayStart } from '@/domain/calendarDate';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -33,7 +33,7 @@ function PickerRow({ valueText, error, ...pickerProps }: PickerRowProps): ReactN
   const { colors } = useTheme();
   const { weekStart } = useSettings();
   const { uses24HourClock } = useDeviceLocale();
-  const isInSheet = use(IsInSheetContext);
+  const isInSheet = use(SheetContext) !== null;
   const picker = useDisclosure();
 
   function openPicker(): void {

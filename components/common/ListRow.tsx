@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
 
@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+  ref?: Ref<ViewInstance>;
   label: string;
   labelColor?: ColorName;
   /** A second line below the label. */
@@ -27,6 +28,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'a
 
 /** A row of a `RowGroup`, in forms, settings and sheets. */
 export function ListRow({
+  ref,
   label,
   labelColor = 'text',
   detail,
@@ -69,7 +71,7 @@ export function ListRow({
   );
 
   return (
-    <View>
+    <View ref={ref}>
       {onPress ? (
         <Touchable
           aria-label={value ? `${description}, ${value}` : description}

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
+
+import { SheetContext } from '@/contexts/SheetContext';
 
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -25,11 +27,13 @@ export function OptionList<Value extends string | number | null>({
   value,
   onChange,
 }: OptionListProps<Value>): ReactNode {
+  const sheet = use(SheetContext);
   return (
     <RowGroup>
       {options.map(({ value: optionValue, ...rowProps }) => (
         <ListRow
           key={String(optionValue)}
+          ref={optionValue === value ? sheet?.selectedOptionRef : undefined}
           {...rowProps}
           role="radio"
           aria-checked={optionValue === value}

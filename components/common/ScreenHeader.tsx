@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { HEADER_HEIGHT, MAX_HEADER_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useGutter } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
@@ -35,7 +35,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={hasBackButton ? 'title' : 'screenTitle'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           numberOfLines={1}
         >
           {title}
@@ -49,7 +49,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_TOUCH_SIZE + SPACING.md,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -7,7 +7,7 @@ import { BrandMark } from '@/components/common/BrandMark';
 import { IconButton } from '@/components/common/IconButton';
 import { HeaderRow } from '@/components/common/ScreenHeader';
 import { TrackerBanner } from '@/components/tracker/TrackerBanner';
-import { SPACING } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useLiveTracker } from '@/contexts/TrackerContext';
 
 import { TodayCaption } from './TodayCaption';
@@ -20,7 +20,12 @@ export function PhoneHeader(): ReactNode {
       <HeaderRow>
         <BrandMark />
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" weight="bold" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant="heading"
+            weight="bold"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             Worthwhile
           </AppText>
           <TodayCaption />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { useToastClearance } from '@/components/common/overlay/useToastClearance';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 
@@ -32,6 +33,7 @@ export function DeepWorkLayout({
 }: DeepWorkLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(insets.bottom + footerHeight);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useToastClearance } from '@/components/common/overlay/useToastClearance';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormHost } from '@/contexts/FormHostContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useGutter, useIsShortWindow } from '@/hooks/useLayout';
@@ -37,6 +39,7 @@ export function FormLayout({
   const isModal = kind === 'modal';
   const closeButton = <IconButton icon="close" label="Close" onPress={cancelForm} />;
 
+  useToastClearance(Math.max(useSafeAreaInsets().bottom, SPACING.md) + footerHeight);
   useEffect(() => {
     setIsDirty(isDirty);
     return () => setIsDirty(false);
@@ -49,6 +52,7 @@ export function FormLayout({
         role="heading"
         variant={isModal ? 'heading' : 'title'}
         isCentered={isModal}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         numberOfLines={1}
         style={styles.title}
       >

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   slot: { flex: 1 },
-  addSlot: { flex: 0.8 },
+  addSlot: { flex: 0.9 },
   // `gap` puts the label on the baseline of the tab labels.
   addButton: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center', gap: 5 },
   addCircle: {

@@ -8,7 +8,7 @@ import { ColorDot } from '@/components/common/ColorDot';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { SidebarTrackerBanner } from '@/components/tracker/TrackerBanner';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { listProjects } from '@/database/projects';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useQuery } from '@/hooks/useQuery';
@@ -58,7 +58,7 @@ export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
     <SidePanel width={SIDEBAR_WIDTH} padding={SPACING.lg} footer={<SidebarTrackerBanner />}>
       <View style={styles.brand}>
         <BrandMark />
-        <AppText variant="heading" weight="bold" maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" weight="bold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           Worthwhile
         </AppText>
       </View>

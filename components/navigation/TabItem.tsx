@@ -54,6 +54,13 @@ export function TabItem({ destination, isActive, onPress, style }: TabItemProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   item: { minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 4 },
-  tile: { width: 42, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  tile: {
+    width: 42,
+    maxWidth: '70%',
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+  },
   activeTile: { backgroundColor: colors.text },
 }));

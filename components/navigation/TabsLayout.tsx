@@ -1,8 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { toastClearance } from '@/components/common/overlay/toastClearance';
+import { useToastClearance } from '@/components/common/overlay/useToastClearance';
 import { TabBarHeightContext } from '@/contexts/TabBarHeightContext';
 import { useLayoutSize } from '@/hooks/useLayout';
 
@@ -11,13 +10,9 @@ import { FloatingTabBar } from './FloatingTabBar';
 
 export function TabsLayout(): ReactNode {
   const isCompact = useLayoutSize() === 'compact';
-  const isFocused = useIsFocused();
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const tabBarHeight = isCompact ? measuredHeight : 0;
-
-  useEffect(() => {
-    toastClearance.setValue(isFocused ? tabBarHeight : 0);
-  }, [isFocused, tabBarHeight]);
+  useToastClearance(tabBarHeight);
 
   return (
     <TabBarHeightContext value={tabBarHeight}>

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { OptionSheet } from '@/components/common/overlay/OptionSheet';
+import { Chip } from '@/components/common/Chip';
+import { Grid } from '@/components/common/Grid';
+import { Sheet } from '@/components/common/overlay/Sheet';
+import { SPACING } from '@/constants/theme';
 import type { Period, PeriodPreset } from '@/domain/dateRange';
+import { useLayoutSize } from '@/hooks/useLayout';
 
 import { CustomRangeForm } from './CustomRangeForm';
 import { formatPeriod } from './periodLabels';
@@ -14,23 +18,36 @@ interface PeriodSheetProps {
   onChange: (period: Period) => void;
 }
 
-/** Chooses one of `presets` or a custom range. */
-export function PeriodSheet({ presets, value, ...sheetProps }: PeriodSheetProps): ReactNode {
-  const isPreset = typeof value === 'string';
+/** Chooses one of `presets` or a custom range. Choosing closes the sheet. */
+export function PeriodSheet({
+  presets,
+  value,
+  onChange,
+  ...sheetProps
+}: PeriodSheetProps): ReactNode {
+  const columnCount = useLayoutSize() === 'compact' ? 2 : 4;
+
+  function selectPeriod(period: Period): void {
+    sheetProps.onClose();
+    onChange(period);
+  }
+
   return (
-    <OptionSheet
-      {...sheetProps}
-      title="Period"
-      options={presets.map((preset) => ({ value: preset, label: formatPeriod(preset) }))}
-      value={isPreset ? value : undefined}
-    >
+    <Sheet {...sheetProps} title="Period">
+      <Grid columnCount={columnCount} gap={SPACING.sm}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={formatPeriod(preset)}
+            isSelected={preset === value}
+            onPress={() => selectPeriod(preset)}
+          />
+        ))}
+      </Grid>
       <CustomRangeForm
-        initialRange={isPreset ? null : value}
-        onSubmit={(range) => {
-          sheetProps.onClose();
-          sheetProps.onChange(range);
-        }}
+        initialRange={typeof value === 'string' ? null : value}
+        onSubmit={selectPeriod}
       />
-    </OptionSheet>
+    </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { QuickStartButton } from '@/components/tracker/QuickStartButton';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useProjectDetail } from '@/contexts/ProjectDetailContext';
 import { getEffectiveRate } from '@/domain/project';
@@ -19,7 +20,12 @@ export function ProjectHeader(): ReactNode {
   const subtitle = (
     <View style={styles.subtitle}>
       <ColorDot color={project.color} />
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4} style={styles.rate}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.rate}
+      >
         {`${formatShortMoney(rateMinor)} an hour`}
       </AppText>
     </View>

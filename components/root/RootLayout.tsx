@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppToaster } from '@/components/common/overlay/AppToaster';
 import { DialogProvider } from '@/components/common/overlay/DialogProvider';
+import { SheetProvider } from '@/components/common/overlay/SheetProvider';
 import { RootStack } from '@/components/navigation/RootStack';
 import { TrackerProvider } from '@/components/tracker/TrackerProvider';
 import { TrackerSheets } from '@/components/tracker/TrackerSheets';
@@ -25,10 +25,10 @@ export function RootLayout(): ReactNode {
               <DialogProvider>
                 <LaunchGate>
                   <TrackerProvider>
-                    <BottomSheetModalProvider>
+                    <SheetProvider>
                       <RootStack />
                       <TrackerSheets />
-                    </BottomSheetModalProvider>
+                    </SheetProvider>
                   </TrackerProvider>
                 </LaunchGate>
               </DialogProvider>

@@ -46,9 +46,37 @@ test('a sheet that the keyboard shrinks scrolls the focused input above its foot
   });
   await resizeContainer(screen.getByRole('button', { name: 'Start timer' }), 100);
 
-  await resizeContainer(screen.getByText('Track time'), 400);
+  await resizeContainer(screen.getByText('Project'), 400);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 270, animated: false });
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await renderApp();
+  const heading = screen.getByText('Create your first project');
+
+  await pressButton('Add');
+
+  expect(findAncestor(heading, ({ props }) => props['aria-hidden'] === true)).not.toBeNull();
+});
+
+test('opening a sheet dismisses the toast that would cover it', async () => {
+  await renderApp();
+  await act(() => showToast('Saved'));
+
+  await pressButton('Add');
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a toast is shown above the pinned footer of a form', async () => {
+  await renderApp({ url: '/project' });
+  await resizeContainer(screen.getByRole('button', { name: 'Save project' }), 130);
+
+  await act(() => showToast('Saved'));
+
+  const isAboveFooter = ({ props }: HostElement) => StyleSheet.flatten(props.style)?.bottom > 130;
+  expect(findAncestor(screen.getByText('Saved'), isAboveFooter)).not.toBeNull();
 });
 
 test('a toast is shown above a tab bar that the tracker banner has made taller', async () => {

@@ -1,10 +1,12 @@
 const libraryMock = require('@gorhom/bottom-sheet/mock');
+const { Portal, PortalProvider } = require('@gorhom/portal');
 const { useImperativeHandle, useState } = require('react');
 const { View } = require('react-native');
 
 /**
- * The library's mock always renders its children. This one opens and closes. Setting
- * `shouldDropDismissal` on it drops the next dismissal, as the library does before its first layout.
+ * The library's mock always renders its children in place. This one opens and closes in a portal.
+ * Setting `shouldDropDismissal` on it drops the next dismissal, as the library does before its
+ * first layout.
  */
 function BottomSheetModal({ ref, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
@@ -19,7 +21,12 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss();
     },
   }));
-  return isPresented ? <View>{children}</View> : null;
+  if (!isPresented) return null;
+  return (
+    <Portal>
+      <View>{children}</View>
+    </Portal>
+  );
 }
 
-module.exports = { ...libraryMock, BottomSheetModal };
+module.exports = { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };

@@ -3,16 +3,20 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, type ToasterProps } from 'sonner-native';
 
-import { MAX_FONT_SCALE, MAX_FORM_WIDTH, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
+import {
+  HEADER_HEIGHT,
+  MAX_FONT_SCALE,
+  MAX_FORM_WIDTH,
+  RADIUS,
+  SPACING,
+  TEXT_STYLES,
+} from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { ERROR_TOASTER_ID, errorToastCount } from '@/utils/feedback/toasts';
 
 import { Icon } from '../Icon';
-import { toastClearance } from './toastClearance';
+import { toastClearances } from './useToastClearance';
 import { WindowOverlay } from './WindowOverlay';
-
-/** Clears a form's pinned button. */
-const MIN_BOTTOM_OFFSET = 100;
 
 function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
   return <WindowOverlay isModal={false}>{children}</WindowOverlay>;
@@ -28,7 +32,7 @@ export function AppToaster(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const clearance = useSyncExternalStore(toastClearance.subscribe, toastClearance.getValue);
+  const clearances = useSyncExternalStore(toastClearances.subscribe, toastClearances.getValue);
   const marginHorizontal = Math.max(SPACING.lg, (width - MAX_FORM_WIDTH) / 2);
   const toastOptions: ToasterProps['toastOptions'] = {
     style: { ...styles.toast, marginHorizontal },
@@ -52,7 +56,7 @@ export function AppToaster(): ReactNode {
       <Toaster
         {...sharedProps}
         position="bottom-center"
-        offset={Math.max(insets.bottom + MIN_BOTTOM_OFFSET, clearance + SPACING.sm)}
+        offset={Math.max(insets.bottom, SPACING.sm, ...clearances) + SPACING.sm}
         toastOptions={{ ...toastOptions, textContainerStyle: styles.singleLine }}
       />
       <Toaster
@@ -60,6 +64,7 @@ export function AppToaster(): ReactNode {
         id={ERROR_TOASTER_ID}
         ToasterOverlayWrapper={ErrorToastOverlay}
         position="top-center"
+        offset={insets.top + HEADER_HEIGHT}
         visibleToasts={1}
         toastOptions={toastOptions}
       />

@@ -4,18 +4,14 @@ import { OptionList, type OptionListProps } from '../OptionList';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetModal';
 
-interface OptionSheetProps<Value>
-  extends Pick<SheetProps, 'isOpen' | 'title' | 'onClose'>, OptionListProps<Value> {
-  /** Shown below the options. */
-  children?: ReactNode;
-}
+type OptionSheetProps<Value> = Pick<SheetProps, 'isOpen' | 'title' | 'onClose'> &
+  OptionListProps<Value>;
 
 /** A sheet with one choice from a list. Choosing closes it. */
 export function OptionSheet<Value extends string | number | null>({
   options,
   value,
   onChange,
-  children,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactNode {
   function selectValue(nextValue: Value): void {
@@ -26,7 +22,6 @@ export function OptionSheet<Value extends string | number | null>({
   return (
     <Sheet {...sheetProps}>
       <OptionList options={options} value={value} onChange={selectValue} />
-      {children}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useId, useRef, useState, useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,9 @@ import { ThemeContext, useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayoutSize } from '@/hooks/useLayout';
+import { dismissToasts } from '@/utils/feedback/toasts';
 
+import { openSheetIds } from './openSheetIds';
 import { Scrim } from './Scrim';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetContainer } from './useSheetContainer';
@@ -23,7 +25,8 @@ import { useSheetContainer } from './useSheetContainer';
 const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
 const DISMISS_TIMEOUT_MS = 500;
 
-export interface SheetProps extends Omit<SheetContentProps, 'paddingBottom'> {
+export interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
   /** Keeps the maximum height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
 }
@@ -54,6 +57,13 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={style} />;
 }
 
+/** Lists the sheet in `openSheetIds` while `isOpen`. Returns whether it is the last one there. */
+function useIsTopmostSheet(isOpen: boolean): boolean {
+  const sheetId = useId();
+  useEffect(() => (isOpen ? openSheetIds.addItem(sheetId) : undefined), [isOpen, sheetId]);
+  return useSyncExternalStore(openSheetIds.subscribe, openSheetIds.getValue).at(-1) === sheetId;
+}
+
 /** One presentation of a `Sheet`, from its opening animation to its dismissal. */
 export function SheetModal({
   onDismissed,
@@ -68,6 +78,8 @@ export function SheetModal({
   const isDetached = useLayoutSize() !== 'compact';
   const container = useSheetContainer();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isTopmost = useIsTopmostSheet(isOpen);
+  const [hasOpened, setHasOpened] = useState(false);
 
   // The library calls the callback of the render that preceded the closing animation.
   const onDismissedRef = useRef(onDismissed);
@@ -79,6 +91,8 @@ export function SheetModal({
   useEffect(() => {
     Keyboard.dismiss();
     if (isOpen) {
+      // A toast from an earlier action would cover the sheet's controls.
+      dismissToasts();
       modalRef.current?.present();
       return undefined;
     }
@@ -121,10 +135,16 @@ export function SheetModal({
       snapPoints={isFullHeight ? [maxHeight] : undefined}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
     >
       <ThemeContext value={theme}>
-        <SheetContent {...sheetProps} paddingBottom={paddingBottom} />
+        <SheetContent
+          {...sheetProps}
+          isTopmost={isTopmost}
+          hasOpened={hasOpened}
+          paddingBottom={paddingBottom}
+        />
       </ThemeContext>
     </BottomSheetModal>
   );
