@@ -13,11 +13,11 @@ function createFlowProject(size) {
   return { name: `test-${size}`, testMatch: '*.spec.ts', use: { viewport: VIEWPORTS[size] } };
 }
 
-function createSceneProject(namePrefix, sceneMode, size, colorScheme) {
+function createSceneProject(namePrefix, sceneMode, size, colorScheme, fontScale = 1) {
   return {
     name: `${namePrefix}-${size}-${colorScheme}`,
     testMatch: 'scenes/*.scene.ts',
-    use: { viewport: VIEWPORTS[size], colorScheme, sceneMode },
+    use: { viewport: VIEWPORTS[size], colorScheme, sceneMode, fontScale },
   };
 }
 
@@ -51,6 +51,7 @@ module.exports = defineConfig({
     createSceneProject('screenshots', 'screenshot', 'tablet', 'dark'),
     createSceneProject('screenshots', 'screenshot', 'small', 'light'),
     createSceneProject('screenshots', 'screenshot', 'portrait', 'light'),
+    createSceneProject('large-text', 'screenshot', 'phone', 'light', 2),
     {
       name: 'benchmark',
       testMatch: '*.bench.ts',

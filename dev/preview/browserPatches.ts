@@ -29,6 +29,13 @@ const SWITCH_CSS = `
   }
 `;
 
+/** To reveal a control, a browser also scrolls views that clip, which displaces an opening sheet. */
+function resetClippedViewScroll({ target }: Event): void {
+  if (target instanceof Element && getComputedStyle(target).overflow === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 export function applyBrowserPatches(): void {
   const styleElement = document.createElement('style');
   styleElement.textContent = PREVIEW_CSS + SWITCH_CSS;
@@ -39,9 +46,5 @@ export function applyBrowserPatches(): void {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
 
-  // A browser scrolls to a focused field even while its sheet slides in, which displaces the sheet.
-  const { focus } = HTMLElement.prototype;
-  HTMLElement.prototype.focus = function focusWithoutScrolling() {
-    focus.call(this, { preventScroll: this.closest('[role="dialog"]') !== null });
-  };
+  document.addEventListener('scroll', resetClippedViewScroll, true);
 }

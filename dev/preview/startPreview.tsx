@@ -12,12 +12,14 @@ import { browserFileTransfer } from './standIns/browserFileTransfer';
 import { createPreviewBlocker } from './standIns/previewBlocker';
 import { previewNotifier } from './standIns/previewNotifier';
 import { injectStorageFault } from './storageFaults';
+import { applyFontScale } from './textScaling';
 
 /** Renders the app with stand-ins. docs/development.md lists the URL parameters. */
 export async function startPreview(parameters: URLSearchParams): Promise<void> {
   const scenario = parameters.get('scenario');
   const blockerMode = parameters.get('blocker');
   const storageMode = parameters.get('storage');
+  const fontScale = parameters.get('fontScale');
 
   const dependencies: Dependencies = {
     databaseDriver: sqliteDriver,
@@ -31,6 +33,7 @@ export async function startPreview(parameters: URLSearchParams): Promise<void> {
   };
 
   applyBrowserPatches();
+  if (fontScale !== null) applyFontScale(Number(fontScale));
   await prepareStorage(dependencies, { scenario, blockerMode });
 
   const databaseDriver = injectStorageFault(sqliteDriver, storageMode);

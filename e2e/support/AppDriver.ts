@@ -8,17 +8,20 @@ const ATTEMPT_TIMEOUT_MS = 3000;
 
 /** Operates the preview as a user does: by role and exact accessible name. */
 export class AppDriver {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly fontScale = 1,
+  ) {}
 
   /** Opens `url` with the clock running from `now`, and waits for the first screen. */
   async open(url = '/', now = DEFAULT_NOW) {
     await this.page.clock.setSystemTime(now);
-    await this.page.goto(url);
+    await this.page.goto(this.addFontScale(url));
     await this.waitForLaunch();
   }
 
   async reload() {
-    await this.page.reload();
+    await this.page.goto(this.addFontScale(this.page.url()));
     await this.waitForLaunch();
   }
 
@@ -90,6 +93,11 @@ export class AppDriver {
     await this.pressButton(row);
     await this.page.getByLabel(`${label} picker`).fill(value);
     await this.pressButton(row);
+  }
+
+  private addFontScale(url: string) {
+    if (this.fontScale === 1) return url;
+    return `${url}${url.includes('?') ? '&' : '?'}fontScale=${this.fontScale}`;
   }
 
   private async waitForLaunch() {

@@ -4,15 +4,15 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { test as base, expect } from './fixtures';
+import { waitUntilSettled } from './waitUntilSettled';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../screenshots');
-/** Longer than any transition in the app. */
-const SETTLE_TIMEOUT_MS = 900;
 
-async function saveScreenshot(page: Page, name: string, colorScheme: string) {
+async function saveScreenshot(page: Page, name: string, colorScheme: string, fontScale: number) {
   const { width, height } = page.viewportSize();
   const fileName = `${name}-${width}x${height}-${colorScheme}.png`;
-  await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName) });
+  const subdirectory = fontScale === 1 ? '' : 'large-text';
+  await page.screenshot({ path: join(OUTPUT_DIRECTORY, subdirectory, fileName) });
 }
 
 /** axe reads only a part of the text of a row that the window cuts, and so reports its name. */
@@ -47,10 +47,15 @@ export const test = base.extend<{
   capture: (name: string) => Promise<void>;
 }>({
   sceneMode: ['accessibility', { option: true }],
-  capture: async ({ page, sceneMode, colorScheme }, runTest) => {
+  capture: async ({ page, sceneMode, colorScheme, fontScale }, runTest) => {
     await runTest(async (name) => {
-      await page.waitForTimeout(SETTLE_TIMEOUT_MS);
-      if (sceneMode === 'screenshot') await saveScreenshot(page, name, colorScheme);
+      await waitUntilSettled(page);
+      const skeleton = page.getByRole('progressbar', { name: 'Loading', exact: true });
+      if (!name.endsWith('-loading') && (await skeleton.count()) > 0) {
+        await expect(skeleton).toHaveCount(0);
+        await waitUntilSettled(page);
+      }
+      if (sceneMode === 'screenshot') await saveScreenshot(page, name, colorScheme, fontScale);
       else await assertAccessible(page, name);
     });
   },
