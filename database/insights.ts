@@ -77,26 +77,15 @@ export async function loadInsights(reader: SqlReader, query: InsightsQuery): Pro
   };
 }
 
-export interface AllTimeSummary {
+export interface InsightsChoices {
   /** Whether any time entry or transaction exists. A running timer is not an entry. */
   hasRecords: boolean;
   projects: Project[];
-  projectResults: ProjectResult[];
 }
 
-/** Reads every record, so it is separate from `loadInsights`, which runs on each filter change. */
-export async function loadAllTimeSummary(
-  reader: SqlReader,
-  today: string,
-): Promise<AllTimeSummary> {
-  const range = await getPeriodRange(reader, { period: 'allTime', today });
-  const report = await prepareReport(reader, { buckets: [range] });
+export async function loadInsightsChoices(reader: SqlReader): Promise<InsightsChoices> {
   const records = await reader.getAll(
     'SELECT 1 FROM completed_time_entries UNION ALL SELECT 1 FROM transactions LIMIT 1',
   );
-  return {
-    hasRecords: records.length > 0,
-    projects: await listProjects(reader),
-    projectResults: await listProjectResults(reader, report),
-  };
+  return { hasRecords: records.length > 0, projects: await listProjects(reader) };
 }

@@ -6,7 +6,7 @@ import type { SqlReader } from '@/types/database';
 
 import { listProjects } from './projects';
 import { listRecurringRules } from './recurringRules';
-import { sumMoneyByBucket } from './reports/moneySums';
+import { sumMoneyByBucket } from './reports/totals';
 
 export interface MoneySummary {
   projects: Project[];

@@ -6,7 +6,7 @@ import type { SqlReader } from '@/types/database';
 import type { PageRequest } from '@/types/paging';
 
 import { type Condition, joinConditions } from './conditions';
-import { sumTimeByBucket } from './reports/timeSums';
+import { sumTimeByBucket } from './reports/totals';
 import { TIME_ENTRY_COLUMNS } from './timeEntries';
 import { buildFilterCondition, type TimeLogFilter } from './timeLogConditions';
 import { buildOverlapSql } from './timeOverlaps';

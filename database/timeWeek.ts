@@ -3,7 +3,7 @@ import { summarizeWeek, type WeekSummary } from '@/domain/weekSummary';
 import type { SqlReader } from '@/types/database';
 
 import { listProjects } from './projects';
-import { sumTimeByProject } from './reports/timeSums';
+import { sumTimeByProject } from './reports/totals';
 
 export async function loadWeekSummary(
   reader: SqlReader,

@@ -16,7 +16,7 @@ import { RoiCard } from './RoiCard';
 
 interface InsightsChartsProps {
   insights: Insights;
-  allTimeResults: ProjectResult[];
+  allTimeResults: ProjectResult[] | undefined;
   hourlyRateMinor: number;
   trendMode: TrendMode;
   onTrendModeChange: (mode: TrendMode) => void;

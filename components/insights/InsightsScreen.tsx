@@ -19,40 +19,40 @@ export function InsightsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('12months');
   const [projectId, setProjectId] = useState<string | null>(null);
   const [trendMode, setTrendMode] = useState<TrendMode>('perPeriod');
-  const { query, project } = useInsights(period, projectId);
+  const { query, project, allTimeResults } = useInsights(period, projectId);
   return (
     <ScrollScreen
       header={
         <InsightsHeader
-          hasFilters={query.data?.summary.hasRecords ?? false}
+          hasFilters={query.data?.choices.hasRecords ?? false}
           period={period}
           onPeriodChange={setPeriod}
-          projects={query.data?.summary.projects ?? []}
+          projects={query.data?.choices.projects ?? []}
           projectId={project?.id ?? null}
           onProjectChange={setProjectId}
         />
       }
     >
       <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
-        {({ insights, summary }) => {
-          if (!summary.hasRecords) {
+        {({ insights, choices }) => {
+          if (!choices.hasRecords) {
             return (
               <NoRecordsState
-                hasActiveProject={summary.projects.some(({ status }) => status === 'active')}
+                hasActiveProject={choices.projects.some(({ status }) => status === 'active')}
               />
             );
           }
           return isZeroTotals(insights.totals) ? (
             <EmptyRangeState
               range={insights.period === 'allTime' ? null : insights.range}
-              projectName={summary.projects.find(({ id }) => id === insights.projectId)?.name}
+              projectName={choices.projects.find(({ id }) => id === insights.projectId)?.name}
               onShowAllTime={() => setPeriod('allTime')}
               onShowAllProjects={() => setProjectId(null)}
             />
           ) : (
             <InsightsCharts
               insights={insights}
-              allTimeResults={summary.projectResults}
+              allTimeResults={allTimeResults}
               hourlyRateMinor={project?.hourlyRateMinor ?? defaultHourlyRateMinor}
               trendMode={trendMode}
               onTrendModeChange={setTrendMode}

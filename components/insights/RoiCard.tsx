@@ -17,11 +17,11 @@ const TITLE = 'ROI per project';
 const MAX_ROW_COUNT = 7;
 
 interface RoiCardProps extends InsightsCardProps {
-  allTimeResults: ProjectResult[];
+  allTimeResults: ProjectResult[] | undefined;
 }
 
 export function RoiCard({ insights, dataKey, allTimeResults }: RoiCardProps): ReactNode {
-  const projects = rankProjects(insights.projectResults, allTimeResults);
+  const projects = rankProjects(insights.projectResults, allTimeResults ?? []);
   const breakEvenText = describeBreakEven(projects, useFormatter());
   // With one project below break-even, `breakEvenText` already has its name and amount.
   const showsBreakEven = projects.filter(({ breakEvenMinor }) => breakEvenMinor > 0).length > 1;
@@ -38,11 +38,13 @@ export function RoiCard({ insights, dataKey, allTimeResults }: RoiCardProps): Re
       }
     >
       <RoiChart projects={projects.slice(0, MAX_ROW_COUNT)} {...chartProps} />
-      <ExplainedFigure kind="breakEven" value={breakEvenText} style={styles.breakEven}>
-        <AppText variant="caption" color="textMuted">
-          {breakEvenText}
-        </AppText>
-      </ExplainedFigure>
+      {allTimeResults && (
+        <ExplainedFigure kind="breakEven" value={breakEvenText} style={styles.breakEven}>
+          <AppText variant="caption" color="textMuted">
+            {breakEvenText}
+          </AppText>
+        </ExplainedFigure>
+      )}
     </ChartCard>
   );
 }

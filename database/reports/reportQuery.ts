@@ -10,9 +10,6 @@ export interface TimeReportQuery extends ReportQuery {
   activityId?: string | null;
 }
 
-/** One value per bucket, in the order of `ReportQuery.buckets`, for each group id. */
-export type GroupedSeries<Value> = Map<string, Value[]>;
-
 export interface RowFilter {
   /** Zero or more conditions, each starting with `AND`. */
   sql: string;
