@@ -117,7 +117,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
-/** For text in pinned headers, which would otherwise leave little space for the content. */
+/** For pinned headers and rows of tabs or segments, which can neither wrap nor scroll. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 26, xxl: 42 } as const;

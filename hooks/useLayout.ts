@@ -10,6 +10,7 @@ export type LayoutSize = 'compact' | 'medium' | 'wide';
 const MIN_MEDIUM_WIDTH = 700;
 const MIN_WIDE_WIDTH = 1024;
 const MIN_REGULAR_HEIGHT = 500;
+const MIN_LARGE_FONT_SCALE = 1.35;
 
 /** Follows the window, not the device, so that rotation and Split View work. */
 export function useLayoutSize(): LayoutSize {
@@ -21,6 +22,11 @@ export function useLayoutSize(): LayoutSize {
 /** True on a phone in landscape, where the keyboard covers half of the window. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}
+
+/** True at a system text size at which texts that share a row need a line each. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 }
 
 /** Returns the horizontal margin of a screen's content. */

@@ -69,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.round,
     borderWidth: 1,
     borderColor: colors.divider,

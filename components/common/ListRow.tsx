@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
@@ -43,10 +44,11 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const description = detail ? `${label}. ${detail}` : label;
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
         <View style={styles.labels}>
           <AppText weight="medium" color={labelColor}>
             {label}
@@ -99,9 +101,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  texts: { flex: 1 },
   // The value moves below the label when both do not fit on one line.
-  texts: {
-    flex: 1,
+  inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

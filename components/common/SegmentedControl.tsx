@@ -2,7 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
+import {
+  MAX_HEADER_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TRANSITION_MS,
+} from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { playHaptic } from '@/utils/feedback/haptics';
 
@@ -64,6 +70,7 @@ export function SegmentedControl<Value extends string>({
           <AppText
             variant="label"
             color={option.value === value ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit
           >

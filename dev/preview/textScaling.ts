@@ -22,9 +22,12 @@ function getScaledStyle(props: TextProps, fontScale: number): TextStyle {
 }
 
 function shrinkToFit(element: HTMLElement, maxFontSize: number): void {
+  // Unlike scrollWidth, a range has a fractional width.
+  const textRange = document.createRange();
+  textRange.selectNodeContents(element);
   for (let fontSize = maxFontSize; fontSize > 0; fontSize -= 1) {
     element.style.fontSize = `${fontSize}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    if (textRange.getBoundingClientRect().width <= element.getBoundingClientRect().width) return;
   }
 }
 
