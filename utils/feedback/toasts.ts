@@ -17,7 +17,12 @@ export const errorToastCount = createObservable(0);
 export function showErrorToast(title: string, description: string): void {
   AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
   errorToastCount.setValue(errorToastCount.getValue() + 1);
-  toast.error(title, { description, toasterId: ERROR_TOASTER_ID, duration: LONG_DURATION_MS });
+  const toastId = toast.error(title, {
+    description,
+    toasterId: ERROR_TOASTER_ID,
+    duration: LONG_DURATION_MS,
+    onPress: () => dismissToasts(toastId),
+  });
 }
 
 export function showToast(title: string, action?: ReactNode): ToastId {

@@ -66,7 +66,7 @@ export function AppToaster(): ReactNode {
         position="top-center"
         offset={insets.top + HEADER_HEIGHT}
         visibleToasts={1}
-        toastOptions={toastOptions}
+        toastOptions={{ ...toastOptions, style: { ...toastOptions.style, ...styles.error } }}
       />
     </>
   );
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.navigationBackground,
     boxShadow: shadows.floating,
   },
+  error: { borderColor: colors.negative, backgroundColor: colors.negativeTint },
   content: { alignItems: 'center', gap: SPACING.md },
   singleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   title: { ...TEXT_STYLES.label, flexShrink: 1, fontWeight: 'normal', color: colors.text },
