@@ -4,7 +4,10 @@ import { MAX_NOTE_LENGTH } from '@/constants/limits';
 
 /** Returns a schema for trimmed text of at most `maxLength` characters. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`);
 }
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);

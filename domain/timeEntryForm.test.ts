@@ -41,7 +41,7 @@ describe('entryFormSchema', () => {
     [{ pausedText: 'a while' }, 'pausedText', 'Enter a duration like 1h30, 90m or 1:30'],
     [{ pausedText: '40m' }, 'pausedMs', 'Paused time must be shorter than the entry'],
     [{ activityId: '' }, 'activityId', 'Choose an activity'],
-    [{ note: 'x'.repeat(2001) }, 'note', 'Use at most 2000 characters'],
+    [{ note: 'x'.repeat(2001) }, 'note', 'Use at most 2,000 characters'],
   ])('refuses invalid value %# with an error at its field', (changes, field, message) => {
     const { error } = entryFormSchema.safeParse({ ...values, ...changes });
 

@@ -23,7 +23,7 @@ describe('transactionSchema', () => {
     ],
     ['Enter an amount above 0', buildTransaction([firstProject], { amountMinor: 0 })],
     ['Enter a valid date', buildTransaction([firstProject], { date: '2027-02-29' })],
-    ['Use at most 2000 characters', buildTransaction([firstProject], { note: 'x'.repeat(2001) })],
+    ['Use at most 2,000 characters', buildTransaction([firstProject], { note: 'x'.repeat(2001) })],
   ])('reports "%s"', (expectedMessage, transaction) => {
     expect(transactionSchema.safeParse(transaction).error.issues[0].message).toBe(expectedMessage);
   });

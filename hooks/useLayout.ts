@@ -2,7 +2,7 @@ import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { TabBarHeightContext } from '@/contexts/TabBarHeightContext';
 
 export type LayoutSize = 'compact' | 'medium' | 'wide';
@@ -24,9 +24,14 @@ export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
 
+/** Returns the factor by which the system text size scales the app's text. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 /** True at a system text size at which texts that share a row need a line each. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }
 
 /** Returns the horizontal margin of a screen's content. */

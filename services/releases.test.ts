@@ -43,7 +43,7 @@ test('saveRelease stores one release for two concurrent calls', async () => {
 test.each([
   ['Say what shipped', { whatShipped: ' \n ' }],
   ['Use at most 20 characters', { version: '1'.repeat(21) }],
-  ['Use at most 2000 characters', { why: 'a'.repeat(2001) }],
+  ['Use at most 2,000 characters', { why: 'a'.repeat(2001) }],
   ['Enter a valid date', { shippedOn: '2027-02-30' }],
   ['Choose a project', { projectId: '' }],
   ['Its project has been deleted', { projectId: buildProject().id }],

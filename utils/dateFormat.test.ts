@@ -13,7 +13,7 @@ test.each([
 
 test.each([
   [true, '13:05'],
-  [false, '1:05 PM'],
+  [false, '1:05\u00a0PM'],
 ])('formatTime with uses24HourClock %s gives "%s"', (uses24HourClock, expected) => {
   const { formatTime } = createDateFormatter('2027-01-21', uses24HourClock);
 

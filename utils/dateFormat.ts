@@ -9,7 +9,7 @@ import { parseISO } from 'date-fns/parseISO';
 type DateValue = string | number;
 
 export interface DateFormatter {
-  /** "9:05 AM" or "09:05". */
+  /** "9:05 AM", with a no-break space, or "09:05". */
   formatTime: (instantMs: number) => string;
   /** "Today", "Yesterday", "Tomorrow", "12 Jan", or "12 Jan 2026" in another year. */
   formatRelativeDate: (date: DateValue) => string;
@@ -43,7 +43,7 @@ export function createDateFormatter(today: string, uses24HourClock: boolean): Da
   }
 
   const formatTime = (instantMs: number): string =>
-    format(instantMs, uses24HourClock ? 'HH:mm' : 'h:mm a');
+    format(instantMs, uses24HourClock ? 'HH:mm' : 'h:mm\u00A0a');
   const formatRelativeDate = (date: DateValue): string => formatRelativeToToday(date, 'd MMM');
 
   return {

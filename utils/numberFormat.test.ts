@@ -48,9 +48,9 @@ test('formatCompactMoney puts the suffix before a trailing symbol', () => {
 });
 
 test.each([
-  [50_000, '50,000 %'],
-  [-64.2, '−64 %'],
-  [-0.2, '0 %'],
+  [50_000, '50,000\u00a0%'],
+  [-64.2, '−64\u00a0%'],
+  [-0.2, '0\u00a0%'],
   [null, '—'],
 ])('formatPercent formats %s as %s', (percent, expected) => {
   expect(dollars.formatPercent(percent)).toBe(expected);

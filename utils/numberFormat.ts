@@ -17,7 +17,7 @@ export interface NumberFormatter {
   formatShortMoney: (amountMinor: number | null, options?: MoneyFormatOptions) => string;
   /** For chart axes: "$2k", "$1.5M". */
   formatCompactMoney: (amountMinor: number) => string;
-  /** "65 %", with at most `maxDecimalCount` decimals (default 0). */
+  /** "65 %", with a no-break space and at most `maxDecimalCount` decimals (default 0). */
   formatPercent: (percent: number | null, maxDecimalCount?: 0 | 1 | 2) => string;
   /** "1 entry", "1,200 entries". `plural` defaults to `singular` with an "s". */
   formatCount: (count: number, singular: string, plural?: string) => string;
@@ -86,7 +86,7 @@ export function createNumberFormatter(languageTag: string, currency: string): Nu
     formatPercent(percent, maxDecimalCount = 0) {
       if (percent === null) return NO_VALUE;
       const roundedPercent = Number(percent.toFixed(maxDecimalCount));
-      return `${getSign(roundedPercent)}${plainFormat.format(Math.abs(roundedPercent))} %`;
+      return `${getSign(roundedPercent)}${plainFormat.format(Math.abs(roundedPercent))}\u00A0%`;
     },
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${plainFormat.format(count)} ${count === 1 ? singular : plural}`,

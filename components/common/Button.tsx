@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { background: 'accent', foreground: 'textOnAccent' },
   secondary: { background: 'controlBackground', foreground: 'text' },
   destructive: { background: 'negative', foreground: 'textOnAccent' },
+  destructiveSecondary: { background: 'negativeTint', foreground: 'negative' },
   tracker: { background: 'trackerAccent', foreground: 'textOnTrackerAccent' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useFontScale } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
@@ -9,6 +11,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 36;
+/** At the default text size. */
+const MAX_CHIP_WIDTH = 220;
 
 interface ChipProps {
   label: string;
@@ -33,6 +37,8 @@ export function Chip({
   projectColor,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const availableWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const maxWidth = Math.min(MAX_CHIP_WIDTH * useFontScale(), availableWidth);
   const color = isSelected ? 'textOnAccent' : 'text';
   return (
     <Touchable
@@ -41,7 +47,7 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       hitSlop={SPACING.xs}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
     >
       {projectColor && <ColorDot color={projectColor} />}
       {icon && <Icon name={icon} size={16} color={color} />}
@@ -62,7 +68,6 @@ export function Chip({
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     minHeight: CHIP_HEIGHT,
-    maxWidth: 220,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,9 @@ import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A longer value moves below a label that it does not fit beside. A shorter one wraps the label. */
+const MAX_INLINE_VALUE_LENGTH = 8;
+
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   ref?: Ref<ViewInstance>;
   label: string;
@@ -45,10 +48,12 @@ export function ListRow({
   const description = detail ? `${label}. ${detail}` : label;
   const hasChevron = onPress !== undefined && trailing === undefined;
   const isLargeText = useIsLargeText();
+  const isValueLong = value !== undefined && value.length > MAX_INLINE_VALUE_LENGTH;
+  const inlineStyle = [styles.inlineTexts, isValueLong && styles.wrappingTexts];
   const content = (
     <>
       {leading}
-      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+      <View style={[styles.texts, !isLargeText && inlineStyle]}>
         <View style={styles.labels}>
           <AppText weight="medium" color={labelColor}>
             {label}
@@ -102,16 +107,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  // The value moves below the label when both do not fit on one line.
+  wrappingTexts: { flexWrap: 'wrap' },
   inlineTexts: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
   labels: { flexShrink: 1, maxWidth: '100%' },
-  value: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   valueText: { flexShrink: 1 },
   error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,7 @@ export function TextButton({
   color = 'accent',
   style,
 }: TextButtonProps): ReactNode {
+  const dropdownLineCount = useIsLargeText() ? 2 : 1;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -41,7 +43,8 @@ export function TextButton({
       <AppText
         variant="label"
         color={color}
-        numberOfLines={isDropdown ? 1 : undefined}
+        isCentered={!icon && !isDropdown}
+        numberOfLines={isDropdown ? dropdownLineCount : undefined}
         style={styles.label}
       >
         {label}

@@ -25,7 +25,7 @@ export function StorageErrorScreen({ error, onRetry }: StorageErrorScreenProps):
       : 'Check that your device has free storage. If that doesn’t help, restore a backup.';
 
   async function retryOpening(): Promise<void> {
-    if (!(await onRetry())) showErrorToast('Your data still won’t open', advice);
+    if (!(await onRetry())) showErrorToast('Your data still won’t open');
   }
 
   // A restore replaces the file, so the storage may open now.

@@ -14,8 +14,8 @@ type ToastId = string | number;
 
 export const errorToastCount = createObservable(0);
 
-export function showErrorToast(title: string, description: string): void {
-  AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
+export function showErrorToast(title: string, description?: string): void {
+  AccessibilityInfo.announceForAccessibility(description ? `${title}. ${description}` : title);
   errorToastCount.setValue(errorToastCount.getValue() + 1);
   const toastId = toast.error(title, {
     description,

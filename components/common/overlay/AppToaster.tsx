@@ -3,20 +3,17 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, type ToasterProps } from 'sonner-native';
 
-import {
-  HEADER_HEIGHT,
-  MAX_FONT_SCALE,
-  MAX_FORM_WIDTH,
-  RADIUS,
-  SPACING,
-  TEXT_STYLES,
-} from '@/constants/theme';
+import { HEADER_HEIGHT, MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useLayoutSize } from '@/hooks/useLayout';
 import { ERROR_TOASTER_ID, errorToastCount } from '@/utils/feedback/toasts';
 
 import { Icon } from '../Icon';
 import { toastClearances } from './useToastClearance';
 import { WindowOverlay } from './WindowOverlay';
+
+/** Fits between the header buttons of a form on a tablet. */
+const MAX_TOAST_WIDTH = 400;
 
 function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
   return <WindowOverlay isModal={false}>{children}</WindowOverlay>;
@@ -33,7 +30,8 @@ export function AppToaster(): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const clearances = useSyncExternalStore(toastClearances.subscribe, toastClearances.getValue);
-  const marginHorizontal = Math.max(SPACING.lg, (width - MAX_FORM_WIDTH) / 2);
+  const marginHorizontal = Math.max(SPACING.lg, (width - MAX_TOAST_WIDTH) / 2);
+  const errorOffset = insets.top + (useLayoutSize() === 'compact' ? HEADER_HEIGHT : SPACING.lg);
   const toastOptions: ToasterProps['toastOptions'] = {
     style: { ...styles.toast, marginHorizontal },
     toastContentStyle: styles.content,
@@ -64,7 +62,7 @@ export function AppToaster(): ReactNode {
         id={ERROR_TOASTER_ID}
         ToasterOverlayWrapper={ErrorToastOverlay}
         position="top-center"
-        offset={insets.top + HEADER_HEIGHT}
+        offset={errorOffset}
         visibleToasts={1}
         toastOptions={{ ...toastOptions, style: { ...toastOptions.style, ...styles.error } }}
       />
