@@ -19,7 +19,8 @@ const ARCHIVED_PROJECT_COUNT = 3;
 const ACTIVITY_COUNT = 30;
 
 function padText(prefix: string, length: number): string {
-  return `${prefix.padEnd(length - 1, ' with a considerably longer description')}.`;
+  // A trailing space would be trimmed on save.
+  return prefix.padEnd(length, ' with a considerably longer description').replace(/ $/, 's');
 }
 
 /** Returns records at the limits: longest texts, emoji, largest amounts and 40 projects. */

@@ -9,6 +9,7 @@ const PREVIEW_CSS = `
   * { scrollbar-width: none; }
   [role='img'], [role='img'] * { touch-action: pan-y !important; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased; }
 `;
 
@@ -25,6 +26,7 @@ const SWITCH_CSS = `
       margin: 0 !important;
       background: white !important;
     }
+    &:has(:disabled) { opacity: 0.4; }
     &:has(:checked) > div:nth-child(2) { left: 22px !important; }
   }
 `;

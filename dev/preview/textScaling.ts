@@ -43,7 +43,13 @@ function patchComponent(component: ForwardRefComponent, fontScale: number): void
       () => element,
     );
     useLayoutEffect(() => {
-      if (element && scaledStyle.fontSize) shrinkToFit(element, scaledStyle.fontSize);
+      const { fontSize } = scaledStyle;
+      if (!element?.parentElement || !fontSize) return undefined;
+      const observer = new ResizeObserver(() => {
+        requestAnimationFrame(() => shrinkToFit(element, fontSize));
+      });
+      observer.observe(element.parentElement);
+      return () => observer.disconnect();
     });
     return render({ ...props, style: [props.style, scaledStyle] }, isFitted ? setElement : ref);
   };
