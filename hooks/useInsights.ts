@@ -17,7 +17,7 @@ interface InsightsState {
   query: QueryState<{ insights: Insights; choices: InsightsChoices }>;
   /** The filtered project. Null is all projects, which also applies once that project is deleted. */
   project: Project | null;
-  /** Undefined until every record has been summed, which `query` does not wait for. */
+  /** Undefined while every record is being summed, which `query` does not wait for. */
   allTimeResults: ProjectResult[] | undefined;
 }
 
@@ -53,7 +53,7 @@ export function useInsights(period: Period, projectId: string | null): InsightsS
   const queries = [choicesQuery, filteredQuery, unfilteredQuery];
   return {
     project,
-    allTimeResults: unfilteredQuery.data?.projectResults,
+    allTimeResults: unfilteredQuery.isStale ? undefined : unfilteredQuery.data?.projectResults,
     query: {
       data: choices && insights && { choices, insights },
       hasError: queries.some((query) => query.hasError),
