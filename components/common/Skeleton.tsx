@@ -9,6 +9,8 @@ import { Card } from './Card';
 
 /** A faster load shows no skeleton, which would only flash. */
 const SKELETON_DELAY_MS = 150;
+/** A taller card also has a block for its figures or chart. */
+const MAX_ROW_CARD_HEIGHT = 110;
 
 /** Placeholder cards for a first load, one for each of `cardHeights`. */
 export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode {
@@ -24,12 +26,15 @@ export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode 
   return (
     <Animated.View role="progressbar" aria-label="Loading" entering={FadeIn} style={styles.list}>
       {cardHeights.map((height, index) => (
-        <Card key={index} style={[styles.card, { height }]}>
-          <View style={[styles.block, styles.tile]} />
-          <View style={styles.lines}>
-            <View style={[styles.block, styles.longLine]} />
-            <View style={[styles.block, styles.shortLine]} />
+        <Card key={index} style={{ height }}>
+          <View style={styles.row}>
+            <View style={[styles.block, styles.tile]} />
+            <View style={styles.lines}>
+              <View style={[styles.block, styles.longLine]} />
+              <View style={[styles.block, styles.shortLine]} />
+            </View>
           </View>
+          {height > MAX_ROW_CARD_HEIGHT && <View style={[styles.block, styles.body]} />}
         </Card>
       ))}
     </Animated.View>
@@ -38,7 +43,8 @@ export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: SPACING.md },
-  card: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  body: { flex: 1 },
   block: { borderRadius: RADIUS.control, backgroundColor: colors.controlBackground },
   tile: { width: 38, height: 38 },
   lines: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.xs },
