@@ -112,7 +112,8 @@ export function DayGroupedList<Item extends DatedItem>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: SPACING.md, paddingTop: SPACING.xs },
-  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  // The total moves below the date when both do not fit on one line.
+  heading: { flexWrap: 'wrap', rowGap: 0, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   row: { overflow: 'hidden', backgroundColor: colors.cardBackground },
   first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
   last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },

@@ -26,7 +26,7 @@ export function NoMatches({
       message={
         searchTerm
           ? `No ${searchFieldsText} matches “${searchTerm}”${filterSuffix}.`
-          : 'Nothing you have logged matches these filters.'
+          : 'Nothing matches these filters.'
       }
       action={
         onClearFilters && { label: 'Clear filters', variant: 'secondary', onPress: onClearFilters }

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
-import { FittedText } from '@/components/common/FittedText';
-import { ExplainedFigure } from '@/components/figures/ExplainedFigure';
 import { FigureRow } from '@/components/figures/FigureRow';
+import { HeadlineAmount } from '@/components/figures/HeadlineAmount';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { calculateCashProfit } from '@/domain/profit';
@@ -22,8 +21,6 @@ interface CashCardProps {
 /** The cash profit above the income and expenses from which it results. */
 export function CashCard({ title, totals, children }: CashCardProps): ReactNode {
   const { formatMoney } = useFormatter();
-  const cashProfitMinor = calculateCashProfit(totals);
-  const cashProfitText = formatMoney(cashProfitMinor, { signed: true });
 
   return (
     <Card>
@@ -34,15 +31,7 @@ export function CashCard({ title, totals, children }: CashCardProps): ReactNode 
           </AppText>
           {children}
         </View>
-        <ExplainedFigure kind="cashProfit" value={cashProfitText} style={styles.figure}>
-          <FittedText
-            variant="headline"
-            fullSizeLength={11}
-            color={cashProfitMinor < 0 ? 'negative' : 'text'}
-          >
-            {cashProfitText}
-          </FittedText>
-        </ExplainedFigure>
+        <HeadlineAmount kind="cashProfit" amountMinor={calculateCashProfit(totals)} isExact />
       </View>
       <Divider />
       <FigureRow
@@ -57,13 +46,6 @@ export function CashCard({ title, totals, children }: CashCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   // The control's touch target overlaps the figure below it.
-  header: {
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-  },
-  title: { flexShrink: 0, maxWidth: '60%' },
-  figure: { alignSelf: 'flex-start', maxWidth: '100%' },
+  header: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1, minWidth: '45%' },
 });

@@ -13,6 +13,7 @@ interface FilteredTransactionListProps {
   /** Scrolls with the list. */
   header: ReactNode;
   emptyState: ReactNode;
+  showsProjectNames: boolean;
   /** The transaction that is open in the editor pane. */
   selectedTransactionId?: string;
   onOpenTransaction: (target: TransactionTarget) => void;
@@ -20,6 +21,7 @@ interface FilteredTransactionListProps {
 
 export function FilteredTransactionList({
   filter,
+  showsProjectNames,
   selectedTransactionId,
   onOpenTransaction,
   ...listProps
@@ -35,6 +37,7 @@ export function FilteredTransactionList({
       renderRow={(item) => (
         <TransactionRow
           item={item}
+          showsProjectName={showsProjectNames}
           isSelected={item.id === selectedTransactionId}
           onPress={() => onOpenTransaction({ id: item.id })}
         />

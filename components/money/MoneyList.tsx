@@ -69,6 +69,7 @@ export function MoneyList({
             onClearFilters={type || projectId ? clearFilters : undefined}
           />
         }
+        showsProjectNames
         selectedTransactionId={selectedTransactionId}
         onOpenTransaction={onOpenTransaction}
       />

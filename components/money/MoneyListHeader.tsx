@@ -7,6 +7,7 @@ import { useToday } from '@/contexts/LocaleContext';
 import type { MoneySummary } from '@/database/moneySummary';
 import type { TransactionFilter } from '@/database/transactionList';
 import type { TransactionType } from '@/domain/transaction';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { formatDate } from '@/utils/dateFormat';
 
 import { CashCard } from './CashCard';
@@ -33,6 +34,8 @@ export function MoneyListHeader({
   onChangeProject,
 }: MoneyListHeaderProps): ReactNode {
   const today = useToday();
+  const isSearching = filter.searchText.trim() !== '';
+  const isFilterInCard = !useIsLargeText() && !isSearching;
   const projectFilterProps = { projects, value: filter.projectId, onChange: onChangeProject };
 
   return (
@@ -43,17 +46,18 @@ export function MoneyListHeader({
         value={filter.type ?? 'all'}
         onChange={(type) => onChangeType(type === 'all' ? null : type)}
       />
-      {filter.searchText.trim() === '' ? (
-        <>
-          <CashCard title={`Cash profit · ${formatDate(today, 'MMMM')}`} totals={monthTotals}>
-            <ProjectFilter {...projectFilterProps} variant="text" />
-          </CashCard>
-          <RecurringLink rules={rules} showsTotal={filter.projectId === null} />
-        </>
-      ) : (
+      {!isFilterInCard && (
         <ChipRow>
           <ProjectFilter {...projectFilterProps} />
         </ChipRow>
+      )}
+      {!isSearching && (
+        <>
+          <CashCard title={`Cash profit · ${formatDate(today, 'MMMM')}`} totals={monthTotals}>
+            {isFilterInCard && <ProjectFilter {...projectFilterProps} variant="text" />}
+          </CashCard>
+          <RecurringLink rules={rules} showsTotal={filter.projectId === null} />
+        </>
       )}
     </>
   );

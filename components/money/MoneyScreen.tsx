@@ -5,6 +5,8 @@ import { QueryView } from '@/components/common/QueryView';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SplitView } from '@/components/form/SplitView';
+import { NoRecords } from '@/components/list/NoRecords';
+import { NoSelection } from '@/components/list/NoSelection';
 import { useToday } from '@/contexts/LocaleContext';
 import { loadMoneySummary } from '@/database/moneySummary';
 import type { TransactionType } from '@/domain/transaction';
@@ -12,7 +14,6 @@ import { useEditorPane } from '@/hooks/useEditorPane';
 import { useQuery } from '@/hooks/useQuery';
 
 import { TransactionEditor } from './form/TransactionEditor';
-import { NoTransactions, NoTransactionSelected } from './MoneyEmptyStates';
 import { MoneyList } from './MoneyList';
 import { openTransactionModal } from './transactionTarget';
 
@@ -30,13 +31,20 @@ export function MoneyScreen(): ReactNode {
     pane.openEditor(projectId === null ? { type } : { type, projectId });
   }
 
+  const emptyStateProps = {
+    icon: 'wallet-outline',
+    action: { label: 'Add expense', onPress: () => openNewTransaction('expense') },
+    secondaryAction: { label: 'Add income', onPress: () => openNewTransaction('income') },
+  } as const;
+  const placeholder = (
+    <NoSelection {...emptyStateProps} message="Choose a transaction to edit it here." />
+  );
+
   return (
     <SplitView
       pane={pane}
       renderEditor={(target) => <TransactionEditor target={target} />}
-      placeholder={
-        isEmpty || query.hasError ? null : <NoTransactionSelected onAdd={openNewTransaction} />
-      }
+      placeholder={isEmpty || query.hasError ? null : placeholder}
     >
       {query.data && !isEmpty && !query.hasError ? (
         <MoneyList
@@ -60,7 +68,15 @@ export function MoneyScreen(): ReactNode {
           }
         >
           <QueryView query={query} skeletonHeights={[160, 70, 70, 70]}>
-            {({ projects }) => <NoTransactions projects={projects} onAdd={openNewTransaction} />}
+            {({ projects }) => (
+              <NoRecords
+                {...emptyStateProps}
+                projects={projects}
+                title="No transactions yet"
+                message="Log what your projects earn and cost to see which ones pay."
+                noProjectMessage="Create a project, then log its income and its expenses here."
+              />
+            )}
           </QueryView>
         </ScrollScreen>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { EMPTY_TRANSACTION_FILTER } from '@/database/transactionList';
 import type { DateRange } from '@/domain/dateRange';
 
 import { FilteredTransactionList } from './FilteredTransactionList';
@@ -18,7 +19,7 @@ interface TransactionListProps {
 export function TransactionList({ projectId, range, header }: TransactionListProps): ReactNode {
   return (
     <FilteredTransactionList
-      filter={{ type: null, projectId, range, searchText: '' }}
+      filter={{ ...EMPTY_TRANSACTION_FILTER, projectId, range }}
       header={header}
       emptyState={
         <EmptyState
@@ -27,6 +28,7 @@ export function TransactionList({ projectId, range, header }: TransactionListPro
           message="What this project earns and its share of each expense appear here."
         />
       }
+      showsProjectNames={false}
       onOpenTransaction={openTransactionModal}
     />
   );

@@ -11,13 +11,21 @@ import { useDeleteTransaction } from './useDeleteTransaction';
 
 interface TransactionRowProps {
   item: TransactionListItem;
+  /** False in a list of one project's transactions. A shared expense still shows its projects. */
+  showsProjectName: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function TransactionRow({ item, isSelected, onPress }: TransactionRowProps): ReactNode {
+export function TransactionRow({
+  item,
+  showsProjectName,
+  isSelected,
+  onPress,
+}: TransactionRowProps): ReactNode {
   const { formatMoney } = useFormatter();
   const deleteAction = useDeleteTransaction(item.type);
+  const record = showsProjectName || item.projects.length > 1 ? item : { ...item, projects: [] };
   const signedAmountMinor = getSignedAmount(item.type, item.projectAmountMinor ?? item.amountMinor);
   const amountText = formatMoney(signedAmountMinor, { signed: true });
   const totalText = item.projectAmountMinor === null ? null : `of ${formatMoney(item.amountMinor)}`;
@@ -27,13 +35,13 @@ export function TransactionRow({ item, isSelected, onPress }: TransactionRowProp
   return (
     <SwipeableRow
       recordId={item.id}
-      accessibilityLabel={formatRecordLabel(item, fullAmountText, frequencyText)}
+      accessibilityLabel={formatRecordLabel(record, fullAmountText, frequencyText)}
       isSelected={isSelected}
       onPress={onPress}
       onDelete={() => deleteAction.run(item.id)}
     >
       <MoneyRowContent
-        record={item}
+        record={record}
         amountText={amountText}
         caption={totalText ?? frequencyText}
         captionIcon={item.frequency ? 'repeat' : undefined}

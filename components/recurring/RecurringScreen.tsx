@@ -6,6 +6,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SplitView } from '@/components/form/SplitView';
+import { NoSelection } from '@/components/list/NoSelection';
 import { TransactionEditor } from '@/components/money/form/TransactionEditor';
 import { openTransactionModal } from '@/components/money/transactionTarget';
 import { loadRuleList } from '@/database/recurringRuleList';
@@ -27,15 +28,14 @@ function openEditorModal({ id }: { id?: string }): void {
 export function RecurringScreen(): ReactNode {
   const query = useQuery(loadRuleList);
   const pane = useEditorPane(openEditorModal);
+  const isEmpty = query.data?.length === 0;
   const openNewRule = (): void => pane.openEditor({});
   const addAction = { label: 'Add recurring transaction', onPress: openNewRule };
   const placeholder = (
-    <EmptyState
+    <NoSelection
       icon="repeat"
-      tone="neutral"
-      title="Nothing selected"
-      message="Choose a recurring transaction to change or stop it here."
-      action={{ ...addAction, variant: 'secondary' }}
+      message="Choose a recurring transaction to edit or stop it here."
+      action={addAction}
     />
   );
 
@@ -45,7 +45,7 @@ export function RecurringScreen(): ReactNode {
       renderEditor={({ id }) =>
         id ? <RuleEditor ruleId={id} /> : <TransactionEditor target={NEW_RULE_TARGET} />
       }
-      placeholder={query.data?.length ? placeholder : null}
+      placeholder={isEmpty || query.hasError ? null : placeholder}
     >
       <ScrollScreen
         header={

@@ -47,7 +47,7 @@ export function RuleList({ rules, selectedId, onSelect }: RuleListProps): ReactN
       ))}
       {rulesByFrequency.has('yearly') && (
         <AppText variant="caption" weight="regular" color="textMuted" style={styles.footnote}>
-          The monthly total includes a twelfth of each yearly amount.
+          The total includes a twelfth of each yearly amount.
         </AppText>
       )}
     </LayoutAnimationConfig>

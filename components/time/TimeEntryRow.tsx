@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { FittedText } from '@/components/common/FittedText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { RowTexts } from '@/components/list/RowTexts';
 import { SwipeableRow } from '@/components/list/SwipeableRow';
-import { useRowLineCount } from '@/components/list/useRowLineCount';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, TEXT_STYLES } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { TimeLogItem } from '@/database/timeLog';
+import { useFontScale } from '@/hooks/useLayout';
 import { getProjectColors } from '@/utils/projectColors';
 
 import { formatEntryTexts, OVERLAP_TEXT } from './entryTexts';
@@ -33,11 +33,26 @@ export function TimeEntryRow({
 }: TimeEntryRowProps): ReactNode {
   const texts = formatEntryTexts(entry, showsProjectName, useFormatter());
   const { solid } = getProjectColors(entry.projectColor, useTheme());
-  const lineCount = useRowLineCount();
+  const iconSize = TEXT_STYLES.caption.fontSize * useFontScale();
 
+  const iconNames = [
+    entry.source === 'deepwork' && 'flash',
+    entry.hasOverlap && 'warning',
+  ] as const;
+  const detailIcons = iconNames
+    .filter((name) => name !== false)
+    .map((name) => <Icon key={name} name={name} size={iconSize} color="warning" />);
+  const detail = (
+    <>
+      {entry.hasOverlap && (
+        <AppText variant="caption" color="warning">{`${OVERLAP_TEXT} · `}</AppText>
+      )}
+      {texts.details}
+    </>
+  );
   const accessory =
     entry.projectStatus === 'archived' ? (
-      <View style={styles.archivedMark}>
+      <View style={styles.archivedIcon}>
         <Icon name="archive-outline" size={18} color="textMuted" />
       </View>
     ) : (
@@ -58,47 +73,19 @@ export function TimeEntryRow({
       accessory={accessory}
     >
       <View style={[styles.colorBar, { backgroundColor: solid }]} />
-      <View style={styles.fill}>
-        <AppText weight="semibold" numberOfLines={lineCount}>
-          {texts.title}
-        </AppText>
-        <View style={styles.details}>
-          {entry.source === 'deepwork' && <Icon name="flash" size={13} color="warning" />}
-          {entry.hasOverlap && <Icon name="warning" size={13} color="warning" />}
-          <AppText
-            variant="caption"
-            color="textMuted"
-            numberOfLines={lineCount}
-            style={styles.fill}
-          >
-            {entry.hasOverlap && (
-              <AppText variant="caption" color="warning">{`${OVERLAP_TEXT} · `}</AppText>
-            )}
-            {texts.details}
-          </AppText>
-        </View>
-        {texts.nextDayPart !== null && (
-          <AppText variant="caption" weight="regular" color="textMuted">
-            {texts.nextDayPart}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.figures}>
-        <AppText weight="semibold" isTabular>
-          {texts.duration}
-        </AppText>
-        <FittedText variant="caption" fullSizeLength={12} color="textMuted" isTabular>
-          {texts.cost}
-        </FittedText>
-      </View>
+      <RowTexts
+        title={texts.title}
+        detail={detail}
+        detailIcons={detailIcons}
+        footnote={texts.nextDayPart}
+        value={texts.duration}
+        caption={texts.cost}
+      />
     </SwipeableRow>
   );
 }
 
 const styles = StyleSheet.create({
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: RADIUS.round },
-  fill: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  figures: { maxWidth: '45%', alignItems: 'flex-end', marginLeft: -SPACING.xs },
-  archivedMark: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+  archivedIcon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

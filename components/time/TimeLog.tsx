@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   // The padding keeps each chip's hit slop inside its parent.
   filters: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     marginVertical: -SPACING.xs,
     paddingVertical: SPACING.xs,

@@ -81,7 +81,7 @@ export function WeekCard({ projectId, activityId }: WeekCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { minHeight: MIN_CARD_HEIGHT },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
   titles: { flex: 1 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   chart: { gap: 10 },

@@ -6,8 +6,6 @@ import { prorateEntryAfter } from '@/domain/proration';
 import { getEntryDurationMs } from '@/domain/timeEntry';
 import { formatDuration } from '@/utils/durationFormat';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export const OVERLAP_TEXT = 'Overlaps';
 
 interface EntryTexts {
@@ -32,7 +30,7 @@ export function formatEntryTexts(
   // The overlap warning replaces the activity, so that the start time stays visible.
   const names = [showsProjectName && entry.projectName, !hasOverlap && activity].filter(Boolean);
   const start = formatTime(entry.startMs);
-  const details = [...names, start.replace(' ', NO_BREAK_SPACE)].join(' · ');
+  const details = [...names, start].join(' · ');
   const nextDayMs = prorateEntryAfter(entry, getDayStart(entry.date, 1).getTime()).durationMs;
   const nextDayPart = nextDayMs > 0 ? `${formatDuration(nextDayMs)} after midnight` : null;
   const duration = formatDuration(getEntryDurationMs(entry));

@@ -60,6 +60,13 @@ test('a row states its amount, projects, category and frequency', async () => {
   expect(queryButton('Server, 3 projects · Hosting, −$100.00, Monthly')).toBeOnTheScreen();
 });
 
+test('in a project’s own list only a shared expense states its projects', async () => {
+  await renderApp({ url: `/projects/${projects[0].id}`, records });
+  await openTab('Money');
+  expect(queryButton('Payout, +$1,240.00')).toBeOnTheScreen();
+  expect(queryButton(/^Server, 3 projects/)).toBeOnTheScreen();
+});
+
 test('a row’s title is the first line of its note', async () => {
   const transactions = [{ ...payout, note: 'Payout\nInvoice 12' }];
   await renderApp({ url: '/money', records: { projects, transactions } });
