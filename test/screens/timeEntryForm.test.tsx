@@ -107,6 +107,16 @@ describe('a new entry', () => {
     expect(await readLogPage(context)).toHaveLength(1);
   });
 
+  test('the error of an invalid duration replaces the format hint', async () => {
+    await renderNewForm();
+    await fireEvent(screen.getByLabelText('Duration'), 'focus');
+
+    await fillField('Duration', 'soon');
+    await pressButton('Save entry');
+
+    expect(screen.getAllByText(/like 1h30/, { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   test('two taps on Save create one entry', async () => {
     const context = await renderNewForm();
     const saveButton = getButton('Save entry');
@@ -143,7 +153,7 @@ describe('a new entry', () => {
 
     await pressButton('New project');
     await fillField('Name', 'Pingbird');
-    await pressButton(/^(Save|Create) project$/);
+    await pressButton('Save project');
 
     expect(await screen.findByRole('button', { name: 'Project, Pingbird' })).toBeOnTheScreen();
   });

@@ -69,14 +69,23 @@ describe('a new transaction', () => {
     expect(screen.getByText('Use at most 2 decimal places')).toBeOnTheScreen();
   });
 
-  test('checks the shares while they are typed', async () => {
+  test.each([
+    ['50', '12.5 % over'],
+    ['30', '7.5 % left'],
+    ['37.5', 'Shares total 100 %'],
+  ])('with typed shares of 62.5 and %s shows "%s"', async (percentText, expectedStatus) => {
     await openNewForm();
     await pressControl('checkbox', 'Trailmark');
     await selectOption('Percent');
     await fillField('Inkwell share in percent', '62.5');
-    expect(screen.getByText('12.5 % over')).toBeOnTheScreen();
-    await fillField('Trailmark share in percent', '37.5');
-    expect(screen.getByText('Shares total 100 %')).toBeOnTheScreen();
+    await fillField('Trailmark share in percent', percentText);
+    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  test('offers no split method when only one project is active', async () => {
+    await openNewForm({ records: { projects: [inkwell, archived] } });
+    expect(screen.getByRole('checkbox', { name: 'Inkwell' })).toBeChecked();
+    expect(screen.queryByLabelText('Split method')).toBeNull();
   });
 
   test('gives income to exactly one project', async () => {
@@ -125,6 +134,15 @@ describe('a new transaction', () => {
       { ...keptFields, amountMinor: 30_000, note: 'First product' },
       { ...keptFields, amountMinor: 20_000, note: '' },
     ]);
+  });
+
+  test('removes the confirmation of "Save and add another" when the next save is invalid', async () => {
+    await openNewForm();
+    await fillField('Amount', '4');
+    await pressButton('Save and add another');
+    expect(screen.getByText('Expense of $4.00 saved')).toBeOnTheScreen();
+    await pressButton('Save expense');
+    expect(screen.queryByText('Expense of $4.00 saved')).toBeNull();
   });
 
   test('shows a typed category only as a chip after "Save and add another"', async () => {
@@ -205,12 +223,24 @@ describe('a stored transaction', () => {
   test('is unchanged by a duplicate, which takes the form’s values and today’s date', async () => {
     const context = await openEditForm();
     await fillField('Amount', '120');
+    await pressControl('checkbox', archived.name);
     await pressButton('Duplicate to today');
     expect(await readTransactions(context)).toMatchObject([
       stored,
       { date: '2027-01-21', amountMinor: 12_000, note: 'Server', category: 'Hosting' },
     ]);
   });
+
+  test.each(['expense', 'income'] as const)(
+    'of type %s cannot be duplicated to an archived project',
+    async (type) => {
+      const transaction = buildTransaction([archived], { type });
+      const records = { projects, transactions: [transaction] };
+      await renderApp({ url: `/transaction?id=${transaction.id}`, records });
+      expect(screen.getByRole('button', { name: `Save ${type}` })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: 'Duplicate to today' })).toBeNull();
+    },
+  );
 
   test('is restored by Undo after its deletion in the form', async () => {
     const context = await openEditForm();

@@ -72,22 +72,24 @@ export function SplitField({ projects }: { projects: Project[] }): ReactNode {
 
   return (
     <View style={styles.group}>
-      <View style={styles.summary}>
-        <View style={styles.header}>
-          <AppText role="heading" weight="semibold">
-            Split
-          </AppText>
-          <SegmentedControl
-            label="Split method"
-            options={MODE_OPTIONS}
-            value={split.mode}
-            onChange={(mode) => setSplit(changeSplitMode(split, mode, decimalSeparator))}
-            style={styles.mode}
-          />
+      {choices.length > 1 && (
+        <View style={styles.summary}>
+          <View style={styles.header}>
+            <AppText role="heading" weight="semibold">
+              Split
+            </AppText>
+            <SegmentedControl
+              label="Split method"
+              options={MODE_OPTIONS}
+              value={split.mode}
+              onChange={(mode) => setSplit(changeSplitMode(split, mode, decimalSeparator))}
+              style={styles.mode}
+            />
+          </View>
+          <ShareBar shares={rows} />
+          <SplitStatus split={parsedSplit} />
         </View>
-        <ShareBar shares={rows} />
-        <SplitStatus split={parsedSplit} />
-      </View>
+      )}
       {rows.map((row, index) => (
         <Fragment key={row.project.id}>
           {index > 0 && <Divider />}

@@ -1,21 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { AppTextInput } from '@/components/common/AppTextInput';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsRowStacked } from '@/components/list/useIsRowStacked';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Project } from '@/domain/project';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { getProjectColors } from '@/utils/projectColors';
 
+import { PercentInput } from './PercentInput';
+
 const CHECK_SIZE = 24;
-const MAX_PERCENT_LENGTH = 7;
-/** The input has a fixed width, which fits "33.33" up to this scale. */
-const MAX_PERCENT_FONT_SCALE = 1.25;
+/** With less width than this for the name, the amount moves to its own line. */
+const MIN_NAME_WIDTH = 100;
 
 interface SplitRowProps {
   project: Project;
@@ -37,25 +39,26 @@ export function SplitRow({
   const styles = useStyles();
   const { formatMoney } = useFormatter();
   const { solid } = getProjectColors(project.color, useTheme());
-  const [isFocused, setIsFocused] = useState(false);
+  const isStacked = useIsRowStacked();
+  const isLargeText = useIsLargeText();
   const isSelected = amountMinor !== undefined;
   const amountText = isSelected ? formatMoney(amountMinor) : undefined;
 
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.inlineRow}>
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
         aria-label={project.name}
         accessibilityHint={amountText}
         onPress={onToggle}
-        style={styles.toggle}
+        style={[styles.toggle, !isLargeText && styles.fill]}
       >
         <View style={[styles.check, isSelected && { backgroundColor: solid, borderColor: solid }]}>
           {isSelected && <Icon name="checkmark" size={16} color="textOnAccent" />}
         </View>
-        <View style={styles.texts}>
-          <View style={styles.names}>
+        <View style={[styles.fill, !isStacked && styles.inlineTexts]}>
+          <View style={!isStacked && styles.inlineNames}>
             <AppText weight="medium" numberOfLines={2}>
               {project.name}
             </AppText>
@@ -73,34 +76,22 @@ export function SplitRow({
         </View>
       </Touchable>
       {percentText !== undefined && (
-        <View style={[styles.percentFrame, isFocused && styles.focused]}>
-          <AppTextInput
-            aria-label={`${project.name} share in percent`}
-            value={percentText}
-            onChangeText={onChangePercent}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            placeholder="0"
-            inputMode="decimal"
-            maxLength={MAX_PERCENT_LENGTH}
-            maxFontSizeMultiplier={MAX_PERCENT_FONT_SCALE}
-            selectTextOnFocus
-            style={styles.percentInput}
-          />
-          <AppText weight="semibold" maxFontSizeMultiplier={MAX_PERCENT_FONT_SCALE} aria-hidden>
-            %
-          </AppText>
-        </View>
+        <PercentInput
+          label={`${project.name} share in percent`}
+          value={percentText}
+          onChangeText={onChangePercent}
+          style={isLargeText && styles.stackedInput}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
   toggle: {
-    flex: 1,
-    minHeight: 54,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -115,31 +106,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.textMuted,
   },
-  // The amount moves below the name when both do not fit on one line.
-  texts: {
-    flex: 1,
+  inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  names: { maxWidth: '100%' },
-  percentFrame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingRight: 10,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.controlBackground,
-    backgroundColor: colors.controlBackground,
-  },
-  focused: { borderColor: colors.accent },
-  percentInput: {
-    width: 58,
-    minHeight: MIN_TOUCH_SIZE,
-    textAlign: 'right',
-    fontFamily: FONT_FAMILIES.semibold,
+  inlineNames: { flexGrow: 1, width: MIN_NAME_WIDTH },
+  stackedInput: {
+    alignSelf: 'flex-start',
+    marginLeft: CHECK_SIZE + SPACING.md,
+    marginBottom: SPACING.md,
   },
 }));

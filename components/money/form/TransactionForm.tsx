@@ -10,7 +10,7 @@ import { openRuleModal } from '@/components/recurring/ruleRoute';
 import { useFormHost } from '@/contexts/FormHostContext';
 import { useDeviceLocale, useToday } from '@/contexts/LocaleContext';
 import type { TransactionFormData } from '@/database/transactionForm';
-import { createTransactionFormSchema } from '@/domain/transactionForm';
+import { createTransactionFormSchema, type TransactionFormValues } from '@/domain/transactionForm';
 
 import { FREQUENCY_LABELS } from '../moneyLabels';
 import type { TransactionTarget } from '../transactionTarget';
@@ -27,6 +27,10 @@ interface TransactionFormProps {
   data: TransactionFormData;
 }
 
+function listSelectedProjectIds({ type, incomeProjectId, split }: TransactionFormValues): string[] {
+  return type === 'income' ? [incomeProjectId] : split.rows.map((row) => row.projectId);
+}
+
 export function TransactionForm({ target, data }: TransactionFormProps): ReactNode {
   const { transaction, rule } = data;
   const today = useToday();
@@ -40,6 +44,7 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const [type, date, frequency] = useWatch({ control, name: ['type', 'date', 'frequency'] });
+  const projectIds = useWatch({ control, compute: listSelectedProjectIds });
   const submission = useTransactionSubmission(form, target);
   const deleteAction = useDeleteTransaction(transaction?.type ?? type, closeForm);
 
@@ -58,13 +63,17 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
       onPress={() => deleteAction.run(transaction.id)}
     />
   );
-  const secondaryButton = transaction
-    ? { label: 'Duplicate to today', onPress: submission.duplicateToToday }
-    : {
-        label: 'Save and add another',
-        onPress: submission.saveAndAddAnother,
-        isDisabled: !isDirty,
-      };
+  const hasArchivedProject = data.projects.some(
+    ({ id, status }) => status === 'archived' && projectIds.includes(id),
+  );
+  const duplicateButton = hasArchivedProject
+    ? undefined
+    : { label: 'Duplicate to today', onPress: submission.duplicateToToday };
+  const addAnotherButton = {
+    label: 'Save and add another',
+    onPress: submission.saveAndAddAnother,
+    isDisabled: !isDirty,
+  };
   const repeatRow = rule ? (
     <ListRow
       label="Repeat"
@@ -93,7 +102,7 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
         footer={
           <TransactionFormFooter
             primaryButton={{ label: `Save ${type}`, onPress: submission.saveAndClose }}
-            secondaryButton={secondaryButton}
+            secondaryButton={transaction ? duplicateButton : addAnotherButton}
           />
         }
       >

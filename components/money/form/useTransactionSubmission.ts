@@ -44,7 +44,10 @@ export function useTransactionSubmission(
   );
 
   function submitForm(writeInput: InputWriter): Promise<void> {
-    return form.handleSubmit((input) => writeAction.run(writeInput, input))();
+    return form.handleSubmit(
+      (input) => writeAction.run(writeInput, input),
+      () => setConfirmationMessage(null),
+    )();
   }
 
   async function saveAndClose(input: TransactionInput): Promise<void> {

@@ -15,6 +15,8 @@ import { formatDuration } from '@/utils/durationFormat';
 import { DURATION_INPUT_PROPS, type EntryFormControl } from './fieldProps';
 
 const FORMAT_HINT = '1h30, 90m or 1:30';
+/** The input's width fits "24h 00m" up to this scale, which exceeds body text at 200 %. */
+const MAX_INPUT_FONT_SCALE = 1.3;
 
 interface DurationCardProps {
   control: EntryFormControl;
@@ -51,7 +53,7 @@ export function DurationCard({
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="textMuted" isCentered aria-hidden>
-        {isFocused ? `Duration, like ${FORMAT_HINT}` : 'Duration'}
+        {isFocused && !errorMessage ? `Duration, like ${FORMAT_HINT}` : 'Duration'}
       </AppText>
       <AppTextInput
         {...DURATION_INPUT_PROPS}
@@ -62,7 +64,7 @@ export function DurationCard({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         style={[
           styles.input,
           isFocused && styles.focused,
