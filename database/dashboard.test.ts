@@ -92,6 +92,14 @@ test('loadDashboard selects the latest release by ship date, then by creation ti
   expect(overviews.map(({ latestRelease }) => latestRelease)).toEqual([releases[1], null]);
 });
 
+test('a release with a future ship date is not the latest release', async () => {
+  const releases = [TODAY, '2027-02-11'].map((shippedOn) => buildRelease(project, { shippedOn }));
+
+  const { overviews } = await queryDashboard({ releases });
+
+  expect(overviews[0].latestRelease).toEqual(releases[0]);
+});
+
 test.each(['thisMonth', 'allTime'] as const)(
   'loadDashboard runs as many statements for 40 projects as for 1 (%s)',
   async (period) => {

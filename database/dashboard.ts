@@ -36,7 +36,7 @@ export async function loadDashboard(
   const range = await getPeriodRange(reader, { period, today });
   const buckets = listSparklineBuckets(range, today);
   const seriesByProjectId = await sumTotalsByProject(reader, { buckets });
-  const latestReleases = await listLatestReleases(reader);
+  const latestReleases = await listLatestReleases(reader, today);
   const releaseByProjectId = new Map(latestReleases.map((release) => [release.projectId, release]));
 
   const allOverviews = (await listProjects(reader)).map((project): ProjectOverview => {

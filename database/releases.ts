@@ -34,13 +34,16 @@ export function listProjectReleases(reader: SqlReader, projectId: string): Promi
   ]);
 }
 
-/** Returns the newest release of each project that has one. */
-export function listLatestReleases(reader: SqlReader): Promise<Release[]> {
+/** Returns the newest release of each project that has shipped one by `today`. */
+export function listLatestReleases(reader: SqlReader, today: string): Promise<Release[]> {
   return reader.getAll<Release>(
     `${SELECT_RELEASES} WHERE id IN (
-       SELECT (SELECT id FROM releases WHERE project_id = projects.id ${NEWEST_FIRST} LIMIT 1)
-       FROM projects
+       SELECT (
+         SELECT id FROM releases WHERE project_id = projects.id AND shipped_on <= ?
+         ${NEWEST_FIRST} LIMIT 1
+       ) FROM projects
      )`,
+    [today],
   );
 }
 
