@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import type { QueryState } from '@/hooks/useQuery';
 
 import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonHeights } from './Skeleton';
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
-  /** Heights of the skeleton's cards, chosen to match the content. */
-  skeletonHeights: number[];
+  /** Chosen to match the content. */
+  skeletonHeights: SkeletonHeights;
   children: (data: Data) => ReactNode;
 }
 

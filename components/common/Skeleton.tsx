@@ -12,8 +12,27 @@ const SKELETON_DELAY_MS = 150;
 /** A taller card also has a block for its figures or chart. */
 const MAX_ROW_CARD_HEIGHT = 110;
 
-/** Placeholder cards for a first load, one for each of `cardHeights`. */
-export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode {
+/** One item per row: the height of its card, or the heights of its cards. */
+export type SkeletonHeights = (number | number[])[];
+
+function SkeletonCard({ height }: { height: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.fill, { height }]}>
+      <View style={styles.row}>
+        <View style={[styles.block, styles.tile]} />
+        <View style={styles.lines}>
+          <View style={[styles.block, styles.longLine]} />
+          <View style={[styles.block, styles.shortLine]} />
+        </View>
+      </View>
+      {height > MAX_ROW_CARD_HEIGHT && <View style={[styles.block, styles.fill]} />}
+    </Card>
+  );
+}
+
+/** Placeholder cards for a first load. */
+export function Skeleton({ cardHeights }: { cardHeights: SkeletonHeights }): ReactNode {
   const styles = useStyles();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -25,17 +44,12 @@ export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode 
   if (!isVisible) return null;
   return (
     <Animated.View role="progressbar" aria-label="Loading" entering={FadeIn} style={styles.list}>
-      {cardHeights.map((height, index) => (
-        <Card key={index} style={{ height }}>
-          <View style={styles.row}>
-            <View style={[styles.block, styles.tile]} />
-            <View style={styles.lines}>
-              <View style={[styles.block, styles.longLine]} />
-              <View style={[styles.block, styles.shortLine]} />
-            </View>
-          </View>
-          {height > MAX_ROW_CARD_HEIGHT && <View style={[styles.block, styles.body]} />}
-        </Card>
+      {cardHeights.map((rowHeights, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {[rowHeights].flat().map((height, columnIndex) => (
+            <SkeletonCard key={columnIndex} height={height} />
+          ))}
+        </View>
       ))}
     </Animated.View>
   );
@@ -44,7 +58,7 @@ export function Skeleton({ cardHeights }: { cardHeights: number[] }): ReactNode 
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: SPACING.md },
   row: { flexDirection: 'row', gap: SPACING.md },
-  body: { flex: 1 },
+  fill: { flex: 1 },
   block: { borderRadius: RADIUS.control, backgroundColor: colors.controlBackground },
   tile: { width: 38, height: 38 },
   lines: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.xs },
