@@ -6,7 +6,7 @@ interface DialogAction<Choice extends string> {
   choice: Choice;
   label: string;
   /** Defaults to `primary`. */
-  variant?: 'primary' | 'secondary' | 'destructive';
+  variant?: 'primary' | 'secondary' | 'destructive' | 'destructiveSecondary';
 }
 
 export interface DialogOptions<Choice extends string> {
