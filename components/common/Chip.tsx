@@ -37,7 +37,8 @@ export function Chip({
   projectColor,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const availableWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  // The margin leaves the start of the next chip visible, which shows that a row scrolls.
+  const availableWidth = useWindowDimensions().width - SPACING.lg - SPACING.xxl;
   const maxWidth = Math.min(MAX_CHIP_WIDTH * useFontScale(), availableWidth);
   const color = isSelected ? 'textOnAccent' : 'text';
   return (
