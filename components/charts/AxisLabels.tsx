@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { ChartUnit } from '@/domain/charts/timeSeries';
 import type { ValueAxis } from '@/domain/charts/valueAxis';
 import type { DateRange } from '@/domain/dateRange';
+import { useFontScale } from '@/hooks/useLayout';
 
 import { listTimeTicks } from './bucketLabels';
 import { ChartText, MAX_CHART_FONT_SCALE } from './ChartText';
@@ -41,7 +42,7 @@ interface TimeLabelsProps {
 }
 
 export function TimeLabels({ buckets, unit, plot }: TimeLabelsProps): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), MAX_CHART_FONT_SCALE);
   return (
     <View style={{ height: TEXT_STYLES.micro.lineHeight * fontScale }}>
       {plot &&

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { SPACING } from '@/constants/theme';
 
 import { ChartTooltip, type TooltipContent } from './ChartTooltip';
-import { getBucketCenterX, type Plot } from './plotGeometry';
+import { getBucketCenterX, getBucketWidth, type Plot } from './plotGeometry';
 import { useBucketSelection } from './useBucketSelection';
 
 export interface SelectionLayerProps<Bucket> {
@@ -27,7 +27,8 @@ export function SelectionLayer<Bucket>({
   const bucket = selectedIndex === null ? undefined : buckets[selectedIndex];
   const cursorX = getBucketCenterX(plot, selectedIndex ?? 0);
   const isInRightHalf = cursorX > plot.width / 2;
-  const tooltipOffset = Math.min(cursorX, plot.width - cursorX) + SPACING.lg;
+  const cursorClearance = Math.max(SPACING.lg, getBucketWidth(plot) / 2 + SPACING.xs);
+  const tooltipOffset = Math.min(cursorX, plot.width - cursorX) + cursorClearance;
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DonutChart } from '@/components/charts/DonutChart';
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { HOUR_MS } from '@/constants/time';
 import { type Formatter, useFormatter } from '@/contexts/LocaleContext';
 import { limitShares, listShares } from '@/domain/charts/shares';
+import { useFontScale } from '@/hooks/useLayout';
 
 import { ChartCard, ChartMessage, type InsightsCardProps } from './ChartCard';
 import { LAST_SLICE_COLOR, SLICE_COLORS } from './chartColors';
@@ -32,7 +33,7 @@ function formatCenterDuration(durationMs: number, formatter: Formatter): string 
 
 export function ActivityCard({ insights, dataKey }: InsightsCardProps): ReactNode {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const shares = listShares(
     insights.activityTimes.map(({ name, durationMs }) => ({ label: name, value: durationMs })),
   );

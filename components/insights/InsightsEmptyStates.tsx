@@ -49,12 +49,13 @@ export function EmptyRangeState({
   onShowAllProjects,
 }: EmptyRangeStateProps): ReactNode {
   const subject = projectName === undefined ? 'You have' : `“${projectName}” has`;
+  const periodText = range ? `for\n${formatDateRange(range)}` : 'yet';
   return (
     <EmptyState
       icon="calendar-clear-outline"
       tone="neutral"
       title={range ? 'Nothing in this period' : 'Nothing for this project'}
-      message={`${subject} no time or money logged ${range ? `for ${formatDateRange(range)}` : 'yet'}.`}
+      message={`${subject} nothing logged ${periodText}.`}
       action={
         range
           ? { label: 'Show all time', onPress: onShowAllTime }

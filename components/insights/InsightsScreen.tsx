@@ -6,16 +6,26 @@ import type { TrendMode } from '@/domain/charts/timeSeries';
 import type { Period } from '@/domain/dateRange';
 import { isZeroTotals } from '@/domain/totals';
 import { useInsights } from '@/hooks/useInsights';
+import { useLayoutSize } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
 
 import { InsightsCharts } from './InsightsCharts';
 import { EmptyRangeState, NoRecordsState } from './InsightsEmptyStates';
 import { InsightsHeader } from './InsightsHeader';
 
-const SKELETON_HEIGHTS = [380, 250];
+const SKELETON_HEIGHTS = {
+  compact: [400, 250],
+  medium: [[102, 102, 102], [102, 102], 296, [280, 280]],
+  wide: [
+    [102, 102, 102, 102, 102],
+    [296, 296],
+    [286, 286],
+  ],
+};
 
 export function InsightsScreen(): ReactNode {
   const { defaultHourlyRateMinor } = useSettings();
+  const layoutSize = useLayoutSize();
   const [period, setPeriod] = useState<Period>('12months');
   const [projectId, setProjectId] = useState<string | null>(null);
   const [trendMode, setTrendMode] = useState<TrendMode>('perPeriod');
@@ -33,7 +43,7 @@ export function InsightsScreen(): ReactNode {
         />
       }
     >
-      <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS[layoutSize]}>
         {({ insights, choices }) => {
           if (!choices.hasRecords) {
             return (

@@ -7,6 +7,7 @@ import { buildProfitTiles } from '@/components/figures/profitTiles';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { Insights } from '@/domain/insights';
 import { calculateCost } from '@/domain/profit';
+import { useFontScale } from '@/hooks/useLayout';
 
 /** The window width, at the default text size, from which all five tiles fit in one row. */
 const MIN_SINGLE_ROW_WIDTH = 1180;
@@ -19,7 +20,8 @@ interface InsightsTilesProps {
 
 /** The figures above the charts on tablets. */
 export function InsightsTiles({ insights, hourlyRateMinor }: InsightsTilesProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const formatter = useFormatter();
   const { formatShortMoney, formatPercent, formatCount } = formatter;
   const { totals, projectResults } = insights;

@@ -1,6 +1,6 @@
 import { Line } from '@shopify/react-native-skia';
 import { Fragment, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CartesianChart, HorizontalBar } from 'victory-native';
 
 import { ChartEntrance } from '@/components/charts/ChartEntrance';
@@ -10,16 +10,17 @@ import type { RankedProject, RoiScale } from '@/domain/charts/roiRanking';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { getProjectColors } from '@/utils/projectColors';
 
-import { BAR_HEIGHT } from './roiLayout';
+import { BAR_HEIGHT, type RoiLayout } from './roiLayout';
 
 const ROUNDED_END = { topRight: 5, bottomRight: 5 };
 /** The distances from the end of a truncated bar to its two diagonal gaps. */
 const TRUNCATION_GAP_OFFSETS = [14, 20];
 const TRUNCATION_GAP_SLANT = 5;
 
-interface RoiBarsProps extends Pick<ViewProps, 'style'> {
+interface RoiBarsProps {
   projects: RankedProject[];
   scale: RoiScale;
+  layout: RoiLayout;
   dataKey: string;
 }
 
@@ -37,7 +38,7 @@ function TruncationMark({ x, y }: { x: number; y: number }): ReactNode {
 }
 
 /** One bar per project, each centred in an equal part of the height. */
-export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): ReactNode {
+export function RoiBars({ projects, scale, layout, dataKey }: RoiBarsProps): ReactNode {
   const theme = useTheme();
   const [size, handleLayout] = useMeasuredSize();
   const { minPercent, maxPercent } = scale;
@@ -47,7 +48,7 @@ export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): Reac
     percent: Math.min(roiPercent ?? 0, maxPercent),
   }));
   return (
-    <View aria-hidden onLayout={handleLayout} style={style}>
+    <View aria-hidden onLayout={handleLayout} style={[styles.bars, layout.barInsets]}>
       {size && (
         <ChartEntrance dataKey={dataKey} originX={zeroFraction * size.width}>
           <CartesianChart
@@ -60,9 +61,15 @@ export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): Reac
             domain={{ x: [minPercent, maxPercent] }}
             viewport={{ y: [-0.5, projects.length - 0.5] }}
             yAxis={[{ lineWidth: 0 }]}
-            renderOutside={({ xScale }) => (
-              <ZeroLine start={{ x: xScale(0), y: 0 }} end={{ x: xScale(0), y: size.height }} />
-            )}
+            renderOutside={({ xScale, yScale }) =>
+              projects.map(({ id }, index) => (
+                <ZeroLine
+                  key={id}
+                  start={{ x: xScale(0), y: yScale(index) - layout.zeroLineHeight / 2 }}
+                  end={{ x: xScale(0), y: yScale(index) + layout.zeroLineHeight / 2 }}
+                />
+              ))
+            }
           >
             {({ points, chartBounds, yScale }) =>
               projects.map(
@@ -89,3 +96,7 @@ export function RoiBars({ projects, scale, dataKey, style }: RoiBarsProps): Reac
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bars: { position: 'absolute', top: 0, bottom: 0 },
+});

@@ -48,7 +48,7 @@ export function RoiRow({
           variant="label"
           weight="medium"
           numberOfLines={1}
-          style={[styles.name, { maxWidth: layout.nameWidth }]}
+          style={[styles.name, { maxWidth: layout.maxNameWidth }]}
         >
           {name}
         </AppText>
@@ -56,7 +56,7 @@ export function RoiRow({
           variant="label"
           fullSizeLength={7}
           color={roiPercent !== null && roiPercent < 0 ? 'negative' : 'text'}
-          style={[styles.value, { maxWidth: layout.valueWidth }]}
+          style={[styles.value, { maxWidth: layout.maxValueWidth }]}
         >
           {roiText}
         </FittedText>
@@ -81,9 +81,9 @@ export function RoiRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { zIndex: 1 },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  // The background of each text hides the zero line behind it.
-  name: { paddingRight: SPACING.sm, backgroundColor: colors.cardBackground },
-  value: { backgroundColor: colors.cardBackground },
+  name: { flexShrink: 1, paddingRight: SPACING.sm },
+  value: { flexShrink: 0 },
+  // The background hides the zero line behind the text.
   breakEven: {
     position: 'absolute',
     left: 0,

@@ -8,9 +8,13 @@ import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Share } from '@/domain/charts/shares';
+import { useFontScale, useIsLargeText } from '@/hooks/useLayout';
 import { getProjectColors } from '@/utils/projectColors';
 
 import { formatShare } from './chartTexts';
+
+/** Fits "100 %" at the default text size, so that every track has the same length. */
+const PERCENT_WIDTH = 42;
 
 interface ShareListProps {
   shares: Share[];
@@ -29,25 +33,27 @@ export function ShareList({
 }: ShareListProps): ReactNode {
   const theme = useTheme();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
+  const percentStyle = [styles.percent, { minWidth: PERCENT_WIDTH * useFontScale() }];
   return (
     <Grid columnCount={columnCount} gap={columnCount === 1 ? SPACING.lg : SPACING.xl}>
       {shares.map((share, index) => (
         <View key={index} accessible style={styles.item}>
-          <View style={styles.texts}>
-            <AppText variant="label" weight="medium" numberOfLines={1} style={styles.label}>
+          <View style={!isLargeText && styles.texts}>
+            <AppText variant="label" weight="medium" style={!isLargeText && styles.label}>
               {share.label}
             </AppText>
             <AppText variant="label" isTabular>
               {formatValue(share.value)}
             </AppText>
           </View>
-          <View style={styles.texts}>
+          <View style={styles.share}>
             <ProgressTrack
               fraction={share.fraction}
               fillColor={getProjectColors(getColor(index), theme).solid}
               style={styles.track}
             />
-            <AppText variant="caption" color="textMuted" isTabular style={styles.percent}>
+            <AppText variant="caption" color="textMuted" isTabular style={percentStyle}>
               {formatShare(share, formatter)}
             </AppText>
           </View>
@@ -59,8 +65,9 @@ export function ShareList({
 
 const styles = StyleSheet.create({
   item: { gap: 2 },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  label: { flex: 1, minWidth: '30%' },
+  texts: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  label: { flex: 1 },
+  share: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   track: { flex: 1 },
-  percent: { minWidth: SPACING.xxl, textAlign: 'right' },
+  percent: { textAlign: 'right' },
 });

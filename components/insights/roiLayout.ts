@@ -1,42 +1,60 @@
 import type { DimensionValue } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/theme';
+import { SPACING, TEXT_STYLES } from '@/constants/theme';
 
 export const BAR_HEIGHT = 16;
 
-/** With larger text, a column beside the bars holds fewer than about 10 characters of a name. */
-const MAX_INLINE_FONT_SCALE = 1.3;
+/** The average character of a name at the default text size. */
+const CHARACTER_WIDTH = 7.7;
+const NAME_PERCENT = 38;
+const VALUE_PERCENT = 27;
+const INLINE_ROW_HEIGHT = 46;
+/** How far the zero line extends above and below a bar that has its own line. */
+const STACKED_BAR_MARGIN = 3;
 
 export interface RoiLayout {
   rowHeight: number;
+  /** The length of the zero line in each row. */
+  zeroLineHeight: number;
   /** The vertical position of the name and the value. The bar is always centred. */
   textAlignment: 'center' | 'flex-start';
-  nameWidth: DimensionValue;
-  valueWidth: DimensionValue;
+  maxNameWidth: DimensionValue;
+  maxValueWidth: DimensionValue;
   /** The distances from the bars to the edges of the row. */
   barInsets: { left: DimensionValue; right: DimensionValue };
 }
 
 /** The bar is between the name and the value. */
-const INLINE_LAYOUT: RoiLayout = {
-  rowHeight: 46,
-  textAlignment: 'center',
-  nameWidth: '38%',
-  valueWidth: '27%',
-  barInsets: { left: '38%', right: '27%' },
-};
+function createInlineLayout(textScale: number): RoiLayout {
+  const rowHeight = Math.ceil(INLINE_ROW_HEIGHT * textScale);
+  return {
+    rowHeight,
+    zeroLineHeight: rowHeight,
+    textAlignment: 'center',
+    maxNameWidth: `${NAME_PERCENT}%`,
+    maxValueWidth: `${VALUE_PERCENT}%`,
+    barInsets: { left: `${NAME_PERCENT}%`, right: `${VALUE_PERCENT}%` },
+  };
+}
 
 /** The bar is below the name and the value. */
-const STACKED_LAYOUT: RoiLayout = {
-  rowHeight: 54,
-  textAlignment: 'flex-start',
-  nameWidth: '65%',
-  valueWidth: '35%',
-  barInsets: { left: 0, right: 0 },
-};
+function createStackedLayout(textScale: number): RoiLayout {
+  const zeroLineHeight = BAR_HEIGHT + 2 * STACKED_BAR_MARGIN;
+  return {
+    rowHeight: zeroLineHeight + 2 * Math.ceil(TEXT_STYLES.label.lineHeight * textScale),
+    zeroLineHeight,
+    textAlignment: 'flex-start',
+    maxNameWidth: '100%',
+    maxValueWidth: '40%',
+    barInsets: { left: 0, right: 0 },
+  };
+}
 
-export function selectRoiLayout(fontScale: number): RoiLayout {
-  const layout = fontScale > MAX_INLINE_FONT_SCALE ? STACKED_LAYOUT : INLINE_LAYOUT;
-  const heightFactor = Math.max(1, Math.min(fontScale, MAX_FONT_SCALE));
-  return { ...layout, rowHeight: layout.rowHeight * heightFactor };
+/** Returns the inline layout if every name in `names` fits beside its bar. */
+export function selectRoiLayout(names: string[], chartWidth: number, fontScale: number): RoiLayout {
+  // A row does not shrink with small text, so that it remains a full touch target.
+  const textScale = Math.max(1, fontScale);
+  const nameWidth = (chartWidth * NAME_PERCENT) / 100 - SPACING.sm;
+  const isInline = names.every((name) => name.length * CHARACTER_WIDTH * textScale <= nameWidth);
+  return isInline ? createInlineLayout(textScale) : createStackedLayout(textScale);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { Grid } from '@/components/common/Grid';
 import { Sheet } from '@/components/common/overlay/Sheet';
 import { SPACING } from '@/constants/theme';
 import type { Period, PeriodPreset } from '@/domain/dateRange';
@@ -25,7 +25,8 @@ export function PeriodSheet({
   onChange,
   ...sheetProps
 }: PeriodSheetProps): ReactNode {
-  const columnCount = useLayoutSize() === 'compact' ? 2 : 4;
+  const tabletCellWidth = presets.length === 4 ? '25%' : '33.3%';
+  const minWidth = useLayoutSize() === 'compact' ? '50%' : tabletCellWidth;
 
   function selectPeriod(period: Period): void {
     sheetProps.onClose();
@@ -34,16 +35,17 @@ export function PeriodSheet({
 
   return (
     <Sheet {...sheetProps} title="Period">
-      <Grid columnCount={columnCount} gap={SPACING.sm}>
+      <View style={styles.presets}>
         {presets.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatPeriod(preset)}
-            isSelected={preset === value}
-            onPress={() => selectPeriod(preset)}
-          />
+          <View key={preset} style={[styles.cell, { minWidth }]}>
+            <Chip
+              label={formatPeriod(preset)}
+              isSelected={preset === value}
+              onPress={() => selectPeriod(preset)}
+            />
+          </View>
         ))}
-      </Grid>
+      </View>
       <CustomRangeForm
         initialRange={typeof value === 'string' ? null : value}
         onSubmit={selectPeriod}
@@ -51,3 +53,9 @@ export function PeriodSheet({
     </Sheet>
   );
 }
+
+// A cell has no maximum width, so at large text its chip moves to the next line uncut.
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs, marginBottom: 0 },
+  cell: { padding: SPACING.xs },
+});

@@ -8,13 +8,13 @@ import {
   waitForChart,
 } from '../support/charts';
 import { test } from '../support/sceneFixtures';
+import { suspendStatement } from '../support/suspendStatement';
 
 async function selectCustomRange(app: AppDriver, startDate: string, endDate: string) {
   await app.selectOption(/^Custom/);
   await app.pickDate('From', startDate);
   await app.pickDate('To', endDate);
   await app.pressButton('Use this range');
-  await waitForChart(getChart(app.page, TREND_CHART));
 }
 
 function scrollToCard(app: AppDriver, title: string) {
@@ -25,7 +25,12 @@ function scrollToCard(app: AppDriver, title: string) {
 }
 
 test('insights with sample data', async ({ app, page, capture }) => {
-  await app.open('/insights?scenario=sample');
+  await app.open('/?scenario=sample');
+  const resumeQuery = await suspendStatement(page, 'SELECT 1 FROM completed_time_entries UNION');
+  await app.openTab('Insights');
+  await app.getControl('progressbar', 'Loading').waitFor();
+  await capture('insights-loading');
+  await resumeQuery();
   await waitForChart(getChart(page, TREND_CHART));
   await capture('insights-sample');
   await tapPlot(getChart(page, TREND_CHART), 7.5 / 12);
@@ -34,6 +39,9 @@ test('insights with sample data', async ({ app, page, capture }) => {
   await tapPlot(getChart(page, BAR_CHART), 0.8);
   await scrollToCard(app, 'Income and cost');
   await capture('insights-bar-tooltip');
+  await app.pressButton(/^ROI of Icon Kit/);
+  await scrollToCard(app, 'ROI per project');
+  await capture('insights-roi-tooltip');
   await tapPlot(getChart(page, DONUT_CHART), 0.95);
   await scrollToCard(app, 'Time by activity');
   await capture('insights-selected-activity');
@@ -42,6 +50,7 @@ test('insights with sample data', async ({ app, page, capture }) => {
   await capture('insights-trend-sheet');
   await app.selectOption(/^Cumulative/);
   await app.selectOption('30 days');
+  await waitForChart(getChart(page, /^Income and cost\..* of 30\sdays/));
   await capture('insights-cumulative');
 
   await app.pressButton(/^Earned per hour/);
@@ -52,13 +61,14 @@ test('insights with sample data', async ({ app, page, capture }) => {
   await capture('insights-project-sheet');
   await app.selectOption('Trailmark');
   await app.selectOption('All time');
+  await waitForChart(getChart(page, /^Income and cost\..* of 13\smonths/));
   await scrollToCard(app, 'Profit trend');
   await capture('insights-only-losses');
 });
 
-test('insights with custom ranges', async ({ app, capture }) => {
+test('insights with custom ranges', async ({ app, page, capture }) => {
   await app.open('/insights?scenario=sample');
-  await waitForChart(getChart(app.page, TREND_CHART));
+  await waitForChart(getChart(page, TREND_CHART));
   await app.selectOption('Custom');
   await capture('insights-period-sheet');
   await app.pickDate('To', '2020-01-31');
@@ -69,15 +79,18 @@ test('insights with custom ranges', async ({ app, capture }) => {
   await capture('insights-no-results');
 
   await selectCustomRange(app, '2027-01-21', '2027-01-21');
+  await waitForChart(getChart(page, /^Profit per day/));
   await capture('insights-one-day');
   await selectCustomRange(app, '1970-01-01', '2099-12-31');
+  await waitForChart(getChart(page, /^Income and cost\..* of 13\sdecades/));
   await capture('insights-130-years');
 });
 
 test('insights with extreme data', async ({ app, page, capture }) => {
   await app.open('/insights?scenario=extreme');
   await app.selectOption('90 days');
-  await tapPlot(getChart(page, TREND_CHART), 0.98);
+  await tapPlot(getChart(page, /^Profit per week/), 0.98);
+  await page.getByRole('tooltip').waitFor();
   await capture('insights-extreme');
   await scrollToCard(app, 'ROI per project');
   await capture('insights-extreme-roi');
@@ -94,6 +107,11 @@ test('insights without data', async ({ app, capture }) => {
   await app.open('/insights');
   await app.getText('Log time or money to see insights').waitFor();
   await capture('insights-empty');
+  await app.pressButton('New project');
+  await app.fillField('Name', 'Inkwell');
+  await app.pressButton('Save project');
+  await app.getControl('button', 'Add an expense or income').waitFor();
+  await capture('insights-no-records');
 });
 
 test('insights with unreadable storage', async ({ app, capture }) => {
