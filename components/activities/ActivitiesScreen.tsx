@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { Sheet } from '@/components/common/overlay/Sheet';
 import { QueryView } from '@/components/common/QueryView';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -14,9 +13,8 @@ import { type ActivityUsage, listActivityUsage } from '@/database/activityUsage'
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
 
-import { ActivityNameForm } from './ActivityNameForm';
+import { ActivityNameSheet } from './ActivityNameSheet';
 import { ActivitySheet } from './ActivitySheet';
-import { useCreateActivity } from './useCreateActivity';
 
 interface ActivityGroupProps {
   title: string;
@@ -35,7 +33,7 @@ function ActivityGroup({ title, activities, onSelect }: ActivityGroupProps): Rea
           <ListRow
             key={activity.id}
             label={activity.name}
-            value={
+            detail={
               activity.entryCount === 0
                 ? 'Not used'
                 : formatCount(activity.entryCount, 'entry', 'entries')
@@ -51,13 +49,13 @@ function ActivityGroup({ title, activities, onSelect }: ActivityGroupProps): Rea
 export function ActivitiesScreen(): ReactNode {
   const query = useQuery(listActivityUsage);
   const createSheet = useDisclosure();
-  const editSheet = useDisclosure();
+  const actionSheet = useDisclosure();
+  const renameSheet = useDisclosure();
   const [selectedActivity, setSelectedActivity] = useState<ActivityUsage | null>(null);
-  const createAction = useCreateActivity(createSheet.close);
 
   function selectActivity(activity: ActivityUsage): void {
     setSelectedActivity(activity);
-    editSheet.open();
+    actionSheet.open();
   }
 
   function renderActivities(activities: ActivityUsage[]): ReactNode {
@@ -67,7 +65,7 @@ export function ActivitiesScreen(): ReactNode {
           icon="shapes-outline"
           title="No activities yet"
           message="An activity says what kind of work you did, such as Coding or Support."
-          action={{ label: 'Create an activity', icon: 'add', onPress: createSheet.open }}
+          action={{ label: 'Add an activity', icon: 'add', onPress: createSheet.open }}
         />
       );
     }
@@ -89,22 +87,24 @@ export function ActivitiesScreen(): ReactNode {
         </ScreenHeader>
       }
     >
-      <QueryView query={query} skeletonHeights={[200]}>
+      <QueryView query={query} skeletonHeights={[70, 70, 70]}>
         {renderActivities}
       </QueryView>
-      <Sheet isOpen={createSheet.isOpen} onClose={createSheet.close} title="New activity">
-        <ActivityNameForm
-          submitLabel="Add activity"
-          onSubmit={createAction.run}
-          onCancel={createSheet.close}
-        />
-      </Sheet>
+      <ActivityNameSheet isOpen={createSheet.isOpen} onClose={createSheet.close} />
       {selectedActivity && (
-        <ActivitySheet
-          isOpen={editSheet.isOpen}
-          onClose={editSheet.close}
-          activity={selectedActivity}
-        />
+        <>
+          <ActivitySheet
+            isOpen={actionSheet.isOpen}
+            onClose={actionSheet.close}
+            activity={selectedActivity}
+            onRename={renameSheet.open}
+          />
+          <ActivityNameSheet
+            isOpen={renameSheet.isOpen}
+            onClose={renameSheet.close}
+            activity={selectedActivity}
+          />
+        </>
       )}
     </ScrollScreen>
   );

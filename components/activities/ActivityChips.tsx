@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import type { Activity } from '@/domain/activity';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { ActivityNameForm } from './ActivityNameForm';
+import { ActivityNameForm, useActivityNameForm } from './ActivityNameForm';
 import { useCreateActivity } from './useCreateActivity';
 
 const SUGGESTED_NAMES = ['Coding', 'Design', 'Marketing', 'Support'];
@@ -20,21 +20,28 @@ interface ActivityChipsProps {
 
 /** Chooses an activity or creates one inline. With no activities it suggests a few. */
 export function ActivityChips({ activities, value, onChange }: ActivityChipsProps): ReactNode {
-  const nameForm = useDisclosure();
+  const nameForm = useActivityNameForm();
+  const formDisclosure = useDisclosure();
   const choices = activities.filter(({ id, archived }) => !archived || id === value);
   const suggestedNames = choices.length === 0 ? SUGGESTED_NAMES : [];
 
+  function closeForm(): void {
+    formDisclosure.close();
+    nameForm.reset();
+  }
+
   const createAction = useCreateActivity((activityId) => {
-    nameForm.close();
+    closeForm();
     onChange(activityId);
   });
 
-  if (nameForm.isOpen) {
+  if (formDisclosure.isOpen) {
     return (
       <ActivityNameForm
+        form={nameForm}
         submitLabel="Add activity"
         onSubmit={createAction.run}
-        onCancel={nameForm.close}
+        onCancel={closeForm}
       />
     );
   }
@@ -51,7 +58,7 @@ export function ActivityChips({ activities, value, onChange }: ActivityChipsProp
         icon="add"
         label="New"
         accessibilityLabel="New activity"
-        onPress={nameForm.open}
+        onPress={formDisclosure.open}
       />
     </View>
   );

@@ -1,32 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { Button } from '@/components/common/Button';
-import { Grid } from '@/components/common/Grid';
+import { FormButtons } from '@/components/form/FormButtons';
 import { FormTextField } from '@/components/form/FormTextField';
-import { SPACING } from '@/constants/theme';
 import { activitySchema } from '@/domain/activity';
 
 const formSchema = activitySchema.pick({ name: true });
 
+type NameForm = UseFormReturn<{ name: string }>;
+
 interface ActivityNameFormProps {
-  initialName?: string;
+  form: NameForm;
   submitLabel: string;
   onSubmit: (name: string) => Promise<void>;
   onCancel: () => void;
 }
 
+export function useActivityNameForm(initialName = ''): NameForm {
+  return useForm({ resolver: zodResolver(formSchema), values: { name: initialName } });
+}
+
 export function ActivityNameForm({
-  initialName = '',
+  form: { control, handleSubmit },
   submitLabel,
   onSubmit,
   onCancel,
 }: ActivityNameFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: initialName },
-  });
   const submitForm = (): Promise<void> => handleSubmit(({ name }) => onSubmit(name))();
 
   return (
@@ -39,10 +39,10 @@ export function ActivityNameForm({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Grid columnCount={2} gap={SPACING.sm}>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
-        <Button label={submitLabel} onPress={submitForm} />
-      </Grid>
+      <FormButtons
+        secondaryButton={{ label: 'Cancel', onPress: onCancel }}
+        primaryButton={{ label: submitLabel, onPress: submitForm }}
+      />
     </>
   );
 }

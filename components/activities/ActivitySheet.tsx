@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -7,24 +7,27 @@ import { Sheet } from '@/components/common/overlay/Sheet';
 import { RowGroup } from '@/components/common/RowGroup';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ActivityUsage } from '@/database/activityUsage';
-import type { Activity } from '@/domain/activity';
 import { useAction } from '@/hooks/useAction';
 import { deleteActivity, saveActivity } from '@/services/activities';
 
-import { ActivityNameForm } from './ActivityNameForm';
-
-interface ActivityEditorProps {
-  activity: ActivityUsage;
+interface ActivitySheetProps {
+  isOpen: boolean;
   onClose: () => void;
+  activity: ActivityUsage;
+  onRename: () => void;
 }
 
-function ActivityEditor({ activity, onClose }: ActivityEditorProps): ReactNode {
+export function ActivitySheet({
+  isOpen,
+  onClose,
+  activity,
+  onRename,
+}: ActivitySheetProps): ReactNode {
   const services = useServices();
-  const [isRenaming, setIsRenaming] = useState(false);
-  const isUsed = activity.entryCount > 0;
+  const { archived, entryCount } = activity;
 
-  const saveAction = useAction('Couldn’t save the activity', async (changes: Partial<Activity>) => {
-    await saveActivity(services, { ...activity, ...changes });
+  const archiveAction = useAction('Couldn’t save the activity', async () => {
+    await saveActivity(services, { ...activity, archived: !archived });
     onClose();
   });
   const deleteAction = useAction('Couldn’t delete the activity', async () => {
@@ -32,34 +35,27 @@ function ActivityEditor({ activity, onClose }: ActivityEditorProps): ReactNode {
     onClose();
   });
 
-  if (isRenaming) {
-    return (
-      <ActivityNameForm
-        initialName={activity.name}
-        submitLabel="Save name"
-        onSubmit={(name) => saveAction.run({ name })}
-        onCancel={() => setIsRenaming(false)}
-      />
-    );
+  function startRename(): void {
+    onClose();
+    onRename();
   }
+
   return (
-    <>
+    <Sheet isOpen={isOpen} onClose={onClose} title={activity.name}>
       <RowGroup>
         <ListRow
           label="Rename"
           leading={<IconTile icon="create-outline" />}
-          onPress={() => setIsRenaming(true)}
+          onPress={startRename}
         />
         <ListRow
-          label={activity.archived ? 'Restore' : 'Archive'}
-          detail={
-            activity.archived ? 'Offer it again when you track time' : 'Hide it when you track time'
-          }
-          leading={<IconTile icon={activity.archived ? 'arrow-undo-outline' : 'archive-outline'} />}
+          label={archived ? 'Restore' : 'Archive'}
+          detail={archived ? 'Show it when you track time' : 'Hide it when you track time'}
+          leading={<IconTile icon={archived ? 'arrow-undo-outline' : 'archive-outline'} />}
           trailing={null}
-          onPress={() => saveAction.run({ archived: !activity.archived })}
+          onPress={archiveAction.run}
         />
-        {!isUsed && (
+        {entryCount === 0 && (
           <ListRow
             label="Delete"
             labelColor="negative"
@@ -69,20 +65,9 @@ function ActivityEditor({ activity, onClose }: ActivityEditorProps): ReactNode {
           />
         )}
       </RowGroup>
-      {isUsed && (
+      {entryCount > 0 && (
         <Notice tone="neutral" message="An activity in use can be archived, but not deleted." />
       )}
-    </>
-  );
-}
-
-export function ActivitySheet({
-  isOpen,
-  ...editorProps
-}: ActivityEditorProps & { isOpen: boolean }): ReactNode {
-  return (
-    <Sheet isOpen={isOpen} onClose={editorProps.onClose} title={editorProps.activity.name}>
-      <ActivityEditor {...editorProps} />
     </Sheet>
   );
 }

@@ -10,13 +10,12 @@ import { changeAlertPermission } from '@/services/alertPermission';
 import type { AlertPermission } from '@/types/notifier';
 import { logError } from '@/utils/logError';
 
-const DEFAULT_DETAIL = 'Session end, 12-hour timer';
-
-const PERMISSION_CONTENT: Record<AlertPermission, { value: string; detail: string; tone: Tone }> = {
-  granted: { value: 'On', detail: DEFAULT_DETAIL, tone: 'accent' },
-  undetermined: { value: 'Off', detail: 'Tap to allow notifications', tone: 'accent' },
-  denied: { value: 'Off', detail: 'Allow in device settings', tone: 'warning' },
-  inexact: { value: 'May be late', detail: 'Allow exact alarms', tone: 'warning' },
+const PERMISSION_CONTENT: Record<AlertPermission | 'loading', { detail: string; tone: Tone }> = {
+  loading: { detail: 'For sessions and timers', tone: 'accent' },
+  granted: { detail: 'On for sessions and timers', tone: 'accent' },
+  undetermined: { detail: 'Off · Tap to allow', tone: 'accent' },
+  denied: { detail: 'Off in device settings', tone: 'warning' },
+  inexact: { detail: 'May be late · Allow exact alarms', tone: 'warning' },
 };
 
 /** Shows whether alerts can be delivered, and leads to the prompt or setting that changes it. */
@@ -37,13 +36,12 @@ export function AlertsRow(): ReactNode {
     'Change notifications for Worthwhile in device settings.',
   );
 
-  const content = permission && PERMISSION_CONTENT[permission];
+  const { detail, tone } = PERMISSION_CONTENT[permission ?? 'loading'];
   return (
     <ListRow
       label="Alerts"
-      detail={content?.detail ?? DEFAULT_DETAIL}
-      value={content?.value}
-      leading={<IconTile icon="notifications-outline" tone={content?.tone} />}
+      detail={detail}
+      leading={<IconTile icon="notifications-outline" tone={tone} />}
       onPress={changeAction.run}
     />
   );

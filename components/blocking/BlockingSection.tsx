@@ -13,10 +13,10 @@ import { AlertsRow } from './AlertsRow';
 import { UnblockRow } from './UnblockRow';
 
 const STATUS_LABELS = {
-  notRequested: 'Set up',
-  denied: 'Access off',
-  empty: 'None chosen',
-  selected: 'Chosen',
+  notRequested: 'Not set up yet',
+  denied: 'Screen Time access is off',
+  empty: 'No apps chosen',
+  selected: 'Your selection is saved',
 };
 
 function DistractionsRow({ status }: { status: DistractionStatus }): ReactNode {
@@ -32,7 +32,7 @@ function DistractionsRow({ status }: { status: DistractionStatus }): ReactNode {
   return (
     <ListRow
       label="Distractions"
-      value={STATUS_LABELS[status]}
+      detail={STATUS_LABELS[status]}
       leading={
         <IconTile
           icon={status === 'selected' ? 'shield-checkmark-outline' : 'shield-outline'}

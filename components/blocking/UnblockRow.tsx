@@ -36,7 +36,6 @@ export function UnblockRow(): ReactNode {
   return (
     <ListRow
       label="Unblock now"
-      labelColor="accent"
       detail="Lifts any block set by Worthwhile"
       leading={<IconTile icon="lock-open-outline" />}
       trailing={null}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/common/Button';
@@ -11,6 +11,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { createRateInputSchema } from '@/domain/money';
 import { formatDefaultRateInput } from '@/domain/projectForm';
 import { useAction } from '@/hooks/useAction';
+import { useCloseConfirmation } from '@/hooks/useCloseConfirmation';
 import { useSettings } from '@/hooks/useSettings';
 
 import { usePastEntriesOffer } from './usePastEntriesOffer';
@@ -20,17 +21,33 @@ interface DefaultRateSheetProps {
   onClose: () => void;
 }
 
-function DefaultRateForm({ onSubmit }: { onSubmit: (rateMinor: number) => void }): ReactNode {
+export function DefaultRateSheet({ isOpen, onClose }: DefaultRateSheetProps): ReactNode {
+  const { settingsStore } = useServices();
   const { decimalSeparator } = useDeviceLocale();
   const settings = useSettings();
-  const { control, handleSubmit } = useForm({
+  const pastEntriesOffer = usePastEntriesOffer();
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ rate: createRateInputSchema(decimalSeparator) })),
-    defaultValues: { rate: formatDefaultRateInput(settings, decimalSeparator) },
+    values: { rate: formatDefaultRateInput(settings, decimalSeparator) },
   });
-  const submitForm = (): void => void handleSubmit(({ rate }) => onSubmit(rate ?? 0))();
+  const { isDirty } = useFormState({ control });
+
+  function closeSheet(): void {
+    onClose();
+    reset();
+  }
+
+  const confirmation = useCloseConfirmation({ isOpen, close: closeSheet }, isDirty);
+  const saveAction = useAction('Couldn’t save the rate', async (rateMinor: number) => {
+    const hasChanged = rateMinor !== settingsStore.getSettings().defaultHourlyRateMinor;
+    await settingsStore.updateSettings({ defaultHourlyRateMinor: rateMinor });
+    closeSheet();
+    if (hasChanged) await pastEntriesOffer.run({ projectId: null, rateMinor }, 'rateChange');
+  });
+  const submitForm = (): void => void handleSubmit(({ rate }) => saveAction.run(rate ?? 0))();
 
   return (
-    <>
+    <Sheet isOpen={confirmation.isOpen} onClose={confirmation.cancelSheet} title="Your hourly rate">
       <RateField
         control={control}
         name="rate"
@@ -40,24 +57,6 @@ function DefaultRateForm({ onSubmit }: { onSubmit: (rateMinor: number) => void }
         onSubmitEditing={submitForm}
       />
       <Button label="Save rate" onPress={submitForm} />
-    </>
-  );
-}
-
-export function DefaultRateSheet({ isOpen, onClose }: DefaultRateSheetProps): ReactNode {
-  const { settingsStore } = useServices();
-  const pastEntriesOffer = usePastEntriesOffer();
-
-  const saveAction = useAction('Couldn’t save the rate', async (rateMinor: number) => {
-    const hasChanged = rateMinor !== settingsStore.getSettings().defaultHourlyRateMinor;
-    await settingsStore.updateSettings({ defaultHourlyRateMinor: rateMinor });
-    onClose();
-    if (hasChanged) await pastEntriesOffer.run({ projectId: null, rateMinor }, 'rateChange');
-  });
-
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Your hourly rate">
-      <DefaultRateForm onSubmit={saveAction.run} />
     </Sheet>
   );
 }

@@ -28,10 +28,12 @@ function SectionColumn({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
   return (
-    <ScrollScreen header={<ScreenHeader title="Settings" hasBackButton={isCompact} />}>
-      <Grid columnCount={isCompact ? 1 : 2} gap={SECTION_GAP}>
+    <ScrollScreen
+      header={<ScreenHeader title="Settings" hasBackButton={layoutSize === 'compact'} />}
+    >
+      <Grid columnCount={layoutSize === 'wide' ? 2 : 1} gap={SECTION_GAP}>
         <SectionColumn>
           <RateSection />
           <TrackingSection />

@@ -34,7 +34,7 @@ export function TrackingSection(): ReactNode {
       <SectionHeader title="Time" />
       <RowGroup>
         <ListRow
-          label="Week starts on"
+          label="Week start"
           value={WEEKDAY_NAMES[weekStart]}
           leading={<IconTile icon="calendar-outline" />}
           onPress={weekStartSheet.open}
@@ -48,7 +48,7 @@ export function TrackingSection(): ReactNode {
       <OptionSheet
         isOpen={weekStartSheet.isOpen}
         onClose={weekStartSheet.close}
-        title="Week starts on"
+        title="Week start"
         options={WEEKDAY_NAMES.map((label, dayIndex) => ({ value: dayIndex, label }))}
         value={weekStart}
         onChange={weekStartAction.run}

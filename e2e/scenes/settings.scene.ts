@@ -1,6 +1,7 @@
 import { test } from '../support/sceneFixtures';
+import { suspendStatement } from '../support/suspendStatement';
 
-test('settings', async ({ app, capture }) => {
+test('settings', async ({ app, page, capture }) => {
   await app.open('/settings?scenario=sample');
   await capture('settings-top');
   await app.getText(/^Version /).scrollIntoViewIfNeeded();
@@ -10,18 +11,30 @@ test('settings', async ({ app, capture }) => {
   await app.fillField('Default hourly rate', '1.234');
   await app.pressButton('Save rate');
   await capture('default-rate-invalid');
-  await app.closeSheet();
+  await app.pressButton('Close sheet');
+  await app.pressButton('Discard changes');
   await app.pressButton(/^Currency, /);
   await capture('currency-list');
   await app.fillField('Search currencies', 'doubloon');
   await capture('currency-no-results');
   await app.closeSheet();
-  await app.pressButton(/^Week starts on, /);
+  await app.pressButton(/^Week start, /);
   await capture('week-start-open');
   await app.closeSheet();
+  const resumeQuery = await suspendStatement(page, 'activity_id = activities.id');
   await app.pressButton('Activities');
+  await app.getControl('progressbar', 'Loading').waitFor();
+  await capture('activities-loading');
+  await resumeQuery();
+  await app.getControl('heading', 'Active').waitFor();
   await capture('activities-sample');
-  await app.pressButton(/^Coding, /);
+  await app.pressButton('Support');
+  await app.pressButton('Archive');
+  await app.getControl('heading', 'Archived').waitFor();
+  await app.pressButton('Support');
+  await capture('activity-archived');
+  await app.closeSheet();
+  await app.pressButton('Coding');
   await capture('activity-used');
   await app.pressButton('Rename');
   await app.fillField('Activity name', '');
@@ -31,16 +44,17 @@ test('settings', async ({ app, capture }) => {
 
 test('the first activity', async ({ app, capture }) => {
   await app.open('/settings/activities');
+  await app.getText('No activities yet').waitFor();
   await capture('activities-empty');
-  await app.pressButton('Create an activity');
+  await app.pressButton('Add an activity');
   await app.fillField('Activity name', 'Research');
   await capture('activity-new');
   await app.pressButton('Add activity');
-  await app.pressButton('Research, Not used');
+  await app.pressButton('Research. Not used');
   await capture('activity-unused');
 });
 
-test('other states', async ({ app, capture }) => {
+test('extreme activities, unreadable storage and an unknown route', async ({ app, capture }) => {
   await app.open('/settings/activities?scenario=extreme');
   await app.getControl('heading', 'Active').waitFor();
   await capture('activities-extreme');

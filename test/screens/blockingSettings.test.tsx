@@ -9,10 +9,6 @@ import { pressButton } from '../userActions';
 const url = '/settings';
 const SAVED_SELECTION = { blockingAuthorized: true, distractionSelection: 'saved-token' };
 
-function expectButton(name: string | RegExp) {
-  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-}
-
 function renderDuringSession() {
   const project = buildProject();
   const activity = buildActivity();
@@ -24,15 +20,15 @@ function renderDuringSession() {
 describe('Distractions', () => {
   test('the row opens the picker and then shows the saved selection', async () => {
     await renderApp({ url, settings: { blockingAuthorized: true } });
-    await pressButton('Distractions, None chosen');
+    await pressButton('Distractions. No apps chosen');
     await pressButton('Choose apps');
     await pressButton('Done');
-    expectButton('Distractions, Chosen');
+    expect(screen.getByLabelText('Distractions. Your selection is saved')).toBeOnTheScreen();
   });
 
   test('the row shows revoked access', async () => {
     await renderApp({ url, settings: { ...SAVED_SELECTION, blockingAuthorized: false } });
-    expectButton('Distractions, Access off');
+    expect(screen.getByLabelText('Distractions. Screen Time access is off')).toBeOnTheScreen();
   });
 
   test('one line replaces the blocking controls on an unsupported device', async () => {
@@ -79,8 +75,8 @@ describe('Unblock now', () => {
 describe('Alerts', () => {
   test('the row requests a permission that has not been requested', async () => {
     await renderApp({ url });
-    await pressButton(/^Alerts.*, Off$/);
-    expectButton(/^Alerts.*, On$/);
+    await pressButton(/^Alerts\. Off/);
+    expect(screen.getByLabelText(/^Alerts\. On/)).toBeOnTheScreen();
   });
 
   test('allowing alerts schedules the alert of the live session', async () => {
@@ -93,12 +89,12 @@ describe('Alerts', () => {
   test.each([
     ['Off', { permission: 'deny' }],
     ['May be late', { allowsExactAlarms: false }],
-  ])('the state "%s" leads to the system settings', async (value, notifierState) => {
+  ])('the state "%s" leads to the system settings', async (statusText, notifierState) => {
     const { notifier } = await renderApp({
       url,
       prepare: (context) => Object.assign(context.notifier, notifierState).requestPermission(),
     });
-    await pressButton(new RegExp(`^Alerts.*, ${value}$`));
+    await pressButton(new RegExp(`^Alerts\\. ${statusText}`));
     expect(notifier.settingsOpenCount).toBe(1);
   });
 
@@ -109,6 +105,6 @@ describe('Alerts', () => {
     });
     notifier.permission = 'deny';
     await returnToForeground();
-    expectButton(/^Alerts.*, Off$/);
+    expect(screen.getByLabelText('Alerts. Off in device settings')).toBeOnTheScreen();
   });
 });
