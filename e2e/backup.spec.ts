@@ -1,7 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { chooseBackupFile, exportBackupFile } from './support/backupActions';
+import {
+  chooseBackupFile,
+  exportBackupFile,
+  FIXTURE_FILE,
+  openSettings,
+} from './support/backupActions';
 import { expect, test } from './support/fixtures';
 
 function parseBackupData({ buffer }: { buffer: Buffer }) {
@@ -10,8 +12,6 @@ function parseBackupData({ buffer }: { buffer: Buffer }) {
 }
 
 test('an exported file restores the same data after an erase', async ({ app, page }) => {
-  const openSettings = () =>
-    app.getControl('button', 'Settings').or(app.getControl('tab', 'Settings')).click();
   await app.open('/settings?scenario=sample');
   const backupFile = await exportBackupFile(app);
 
@@ -29,7 +29,7 @@ test('an exported file restores the same data after an erase', async ({ app, pag
   await expect(page).toHaveURL('/');
 
   await app.reload();
-  await openSettings();
+  await openSettings(app);
   expect(parseBackupData(await exportBackupFile(app))).toEqual(parseBackupData(backupFile));
 });
 
@@ -46,11 +46,10 @@ test('a truncated file is refused and changes nothing', async ({ app }) => {
 });
 
 test('a backup recovers a database that cannot be opened', async ({ app }) => {
-  const buffer = readFileSync(join(__dirname, '../test/fixtures/version1/backup.json'));
   await app.open('/?storage=corrupt');
 
   await app.pressButton('Restore a backup');
-  await chooseBackupFile(app, { name: 'backup.json', buffer });
+  await chooseBackupFile(app, FIXTURE_FILE);
   await app.pressButton('Replace all data');
   await app.pressButton('Replace and restore');
   await app.pressButton('Go to Dashboard');

@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 
 async function downloadExport(app: AppDriver) {
   const downloadEvent = app.page.waitForEvent('download');
-  await app.pressButton(/^Export [\d,]+ rows$/);
+  await app.pressButton(/^Export [\d,]+ (entries|rows)$/);
   const download = await downloadEvent;
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

@@ -43,7 +43,7 @@ export function BackupSection(): ReactNode {
         <ExportRow />
         <ListRow
           label="Restore a backup"
-          detail="Replaces the data on this device"
+          detail="Replaces your current data"
           leading={<IconTile icon="refresh-outline" />}
           onPress={() => router.navigate('/restore')}
         />

@@ -25,7 +25,7 @@ export function EraseSection(): ReactNode {
         <ListRow
           label="Erase all data"
           labelColor="negative"
-          detail="Deletes everything from this device"
+          detail="Every record and setting"
           leading={<IconTile icon="trash-outline" tone="negative" />}
           trailing={null}
           onPress={eraseAction.run}

@@ -6,13 +6,14 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { RecordCounts, RecordKind } from '@/domain/recordKinds';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { NO_VALUE } from '@/utils/numberFormat';
 
 const ROWS: { kind: RecordKind; label: string }[] = [
   { kind: 'projects', label: 'Projects' },
   { kind: 'activities', label: 'Activities' },
   { kind: 'timeEntries', label: 'Time entries' },
-  { kind: 'deepWorkSessions', label: 'Deep Work sessions' },
+  { kind: 'deepWorkSessions', label: 'Deep Work' },
   { kind: 'transactions', label: 'Transactions' },
   { kind: 'recurringRules', label: 'Recurring rules' },
   { kind: 'releases', label: 'Releases' },
@@ -35,10 +36,11 @@ export function RecordCountTable({
   backupCounts,
 }: RecordCountTableProps): ReactNode {
   const { formatNumber } = useFormatter();
+  const labelStyle = useIsLargeText() ? styles.stackedLabel : styles.label;
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+        <View style={labelStyle} />
         {['Now', 'Backup'].map((heading) => (
           <Cell key={heading} variant="caption" color="textMuted">
             {heading}
@@ -57,7 +59,7 @@ export function RecordCountTable({
             aria-label={`${label}: ${currentText ?? 'unknown'} now, ${backupText} in the backup`}
             style={styles.row}
           >
-            <AppText variant="label" weight="medium" style={styles.label}>
+            <AppText variant="label" weight="medium" style={labelStyle}>
               {label}
             </AppText>
             <Cell variant="label" weight="regular" color="textMuted">
@@ -76,11 +78,13 @@ export function RecordCountTable({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 9,
   },
-  label: { flex: 1 },
-  cell: { width: '25%', textAlign: 'right' },
+  label: { width: '48%' },
+  stackedLabel: { width: '100%' },
+  cell: { flex: 1, minWidth: '20%', textAlign: 'right' },
 });

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
-import { RowGroup } from '@/components/common/RowGroup';
+import { FileCard } from '@/components/transfer/FileCard';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { countRecords } from '@/domain/recordKinds';
@@ -19,13 +17,7 @@ export function RestorePreview({ plan }: { plan: RestorePlan }): ReactNode {
   const { fileName, backup, currentData } = plan;
   return (
     <>
-      <RowGroup>
-        <ListRow
-          label={`Exported: ${formatDateTime(backup.exportedAtMs)}`}
-          detail={fileName}
-          leading={<IconTile icon="document-text-outline" />}
-        />
-      </RowGroup>
+      <FileCard fileName={fileName} detail={`Exported: ${formatDateTime(backup.exportedAtMs)}`} />
       {currentData === null && (
         <Notice
           tone="warning"

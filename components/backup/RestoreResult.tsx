@@ -9,6 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { Records } from '@/domain/records';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 interface RestoreResultProps {
   records: Records;
@@ -19,10 +20,12 @@ interface RestoreResultProps {
 export function RestoreResult({ records, onDone }: RestoreResultProps): ReactNode {
   const { formatCount } = useFormatter();
   useBackHandler(onDone);
-  const projects = formatCount(records.projects.length, 'project');
-  const entries = formatCount(records.timeEntries.length, 'time entry', 'time entries');
-  const transactions = formatCount(records.transactions.length, 'transaction');
-  const releases = formatCount(records.releases.length, 'release');
+  const [projectsText, entriesText, transactionsText, releasesText] = [
+    formatCount(records.projects.length, 'project'),
+    formatCount(records.timeEntries.length, 'time entry', 'time entries'),
+    formatCount(records.transactions.length, 'transaction'),
+    formatCount(records.releases.length, 'release'),
+  ].map(preventLineBreaks);
 
   return (
     <ScrollView
@@ -33,7 +36,7 @@ export function RestoreResult({ records, onDone }: RestoreResultProps): ReactNod
       <EmptyState
         illustration={<SuccessIcon />}
         title="Backup restored"
-        message={`${projects}, ${entries}, ${transactions} and ${releases} are back.`}
+        message={`${projectsText}, ${entriesText}, ${transactionsText} and ${releasesText} are back.`}
       >
         <DoubleTapGuard>
           <Button label="Go to Dashboard" onPress={onDone} style={styles.button} />

@@ -13,13 +13,13 @@ export function CsvSection(): ReactNode {
       <RowGroup>
         <ListRow
           label="Import time entries"
-          detail="From Toggl, Clockify or any CSV"
+          detail="Toggl, Clockify or any CSV"
           leading={<IconTile icon="download-outline" />}
           onPress={() => router.navigate('/import-time')}
         />
         <ListRow
           label="Export CSV"
-          detail="Time or money, for any period"
+          detail="Time or money, any period"
           leading={<IconTile icon="grid-outline" />}
           onPress={() => router.navigate('/export-csv')}
         />

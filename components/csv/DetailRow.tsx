@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
@@ -13,56 +13,68 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 const PAGE_SIZE = 50;
 
-interface ItemListProps<Item> {
-  items: Item[];
-  describeItem: (item: Item) => ComponentProps<typeof ListRow>;
+interface ItemDescription {
+  label: string;
+  detail?: string;
+  leading?: ReactNode;
 }
 
-function ItemList<Item>({ items, describeItem }: ItemListProps<Item>): ReactNode {
+interface ItemSource {
+  itemCount: number;
+  /** Describes the first `limit` items. A file can have too many to describe them all. */
+  describeItems: (limit: number) => ItemDescription[];
+}
+
+export interface DetailRowProps {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  /** Shown in the sheet, above the items. */
+  explanation: string;
+  source: ItemSource;
+}
+
+export function createItemSource<Item>(
+  items: Item[],
+  describeItem: (item: Item) => ItemDescription,
+): ItemSource {
+  return {
+    itemCount: items.length,
+    describeItems: (limit) => items.slice(0, limit).map(describeItem),
+  };
+}
+
+function ItemList({ itemCount, describeItems }: ItemSource): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <>
       <RowGroup>
-        {items.slice(0, visibleCount).map((item, index) => (
-          <ListRow key={index} {...describeItem(item)} />
+        {describeItems(visibleCount).map((description, index) => (
+          <ListRow key={index} {...description} />
         ))}
       </RowGroup>
-      {visibleCount < items.length && (
+      {visibleCount < itemCount && (
         <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </>
   );
 }
 
-interface DetailRowProps<Item> extends ItemListProps<Item> {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-  /** Shown in the sheet, above the items. */
-  explanation: string;
-}
-
 /** A row with a count, which opens a sheet with the counted items. */
-export function DetailRow<Item>({
-  label,
-  icon,
-  tone,
-  explanation,
-  ...listProps
-}: DetailRowProps<Item>): ReactNode {
+export function DetailRow({ label, icon, tone, explanation, source }: DetailRowProps): ReactNode {
   const { formatNumber } = useFormatter();
   const sheet = useDisclosure();
   return (
     <>
       <ListRow
         label={label}
-        value={formatNumber(listProps.items.length)}
-        leading={<IconTile icon={icon} tone={tone} size={32} />}
+        value={formatNumber(source.itemCount)}
+        leading={<IconTile icon={icon} tone={tone} />}
         onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={label}>
         <AppText color="textMuted">{explanation}</AppText>
-        <ItemList {...listProps} />
+        <ItemList {...source} />
       </Sheet>
     </>
   );

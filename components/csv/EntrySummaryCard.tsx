@@ -7,7 +7,7 @@ import { SummaryCard } from './SummaryCard';
 
 interface EntrySummaryCardProps {
   caption: string;
-  range: DateRange;
+  range: DateRange | null;
   totals: { entryCount: number; durationMs: number; costMinor: number };
   children?: ReactNode;
 }

@@ -45,7 +45,9 @@ export function ExportCsvScreen(): ReactNode {
     await exportCsv(services, { kind, range: summary.range, decimalSeparator }, onProgress);
   });
 
-  const buttonLabel = rowCount === 0 ? 'Export' : `Export ${formatCount(rowCount, 'row')}`;
+  const countText =
+    kind === 'time' ? formatCount(rowCount, 'entry', 'entries') : formatCount(rowCount, 'row');
+  const buttonLabel = rowCount === 0 ? 'Export' : `Export ${countText}`;
 
   return (
     <ModalHost>
@@ -68,7 +70,11 @@ export function ExportCsvScreen(): ReactNode {
         <QueryView query={summaryQuery} skeletonHeights={[160, 200]}>
           {(loadedSummary) => (
             <>
-              <ExportSummaryCard kind={kind} summary={loadedSummary} />
+              <ExportSummaryCard
+                kind={kind}
+                summary={loadedSummary}
+                isAllTime={period === 'allTime'}
+              />
               <ExportColumnsCard kind={kind} />
             </>
           )}

@@ -22,17 +22,20 @@ export function countExportRows(summary: ExportSummary, kind: ExportKind): numbe
 interface ExportSummaryCardProps {
   kind: ExportKind;
   summary: ExportSummary;
+  isAllTime: boolean;
 }
 
-export function ExportSummaryCard({ kind, summary }: ExportSummaryCardProps): ReactNode {
+export function ExportSummaryCard({ kind, summary, isAllTime }: ExportSummaryCardProps): ReactNode {
   const { formatCount, formatMoney } = useFormatter();
+  // The all-time range also spans records that are not in the file, such as releases.
+  const range = isAllTime ? null : summary.range;
   const notice = countExportRows(summary, kind) === 0 && (
     <Notice tone="warning" message={EMPTY_MESSAGES[kind]} />
   );
 
   if (kind === 'time') {
     return (
-      <EntrySummaryCard caption={CAPTION} range={summary.range} totals={summary}>
+      <EntrySummaryCard caption={CAPTION} range={range} totals={summary}>
         {notice}
       </EntrySummaryCard>
     );
@@ -40,7 +43,7 @@ export function ExportSummaryCard({ kind, summary }: ExportSummaryCardProps): Re
   return (
     <SummaryCard
       caption={CAPTION}
-      range={summary.range}
+      range={range}
       headline={formatCount(summary.allocationCount, 'row')}
       figures={[
         { label: 'Income', value: formatMoney(summary.incomeMinor) },

@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
-import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
-import { RowGroup } from '@/components/common/RowGroup';
 import { TextButton } from '@/components/common/TextButton';
 import { FormLayout } from '@/components/form/FormLayout';
+import { FileCard } from '@/components/transfer/FileCard';
 import { SPACING, TRANSITION_MS } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { ImportOptions } from '@/domain/csv/fileConventions';
@@ -62,16 +60,13 @@ export function ImportPreviewStep({
         entering={FadeIn.duration(TRANSITION_MS)}
         style={[styles.content, task && styles.locked]}
       >
-        <RowGroup>
-          <ListRow
-            label={table.fileName}
-            detail={formatCount(table.rows.length + table.malformedRows.length, 'row')}
-            leading={<IconTile icon="document-text-outline" />}
-            trailing={
-              <TextButton label="Change" accessibilityLabel="Change file" onPress={onChooseFile} />
-            }
-          />
-        </RowGroup>
+        <FileCard
+          fileName={table.fileName}
+          detail={formatCount(table.rows.length + table.malformedRows.length, 'row')}
+          action={
+            <TextButton label="Change" accessibilityLabel="Change file" onPress={onChooseFile} />
+          }
+        />
         {'question' in outcome ? (
           <QuestionSection
             question={outcome.question}

@@ -39,7 +39,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
         {needsDefaultRate && (
           <Notice
             tone="warning"
-            message="Set your hourly rate first, or these hours will cost nothing"
+            message="Set your hourly rate first, or these hours will cost nothing."
             onPress={rateSheet.open}
           />
         )}

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useLayout';
 import type { PlannedEntry } from '@/services/csv/planImport';
 import { getProjectColors } from '@/utils/projectColors';
 
@@ -17,13 +18,14 @@ function SampleRow({ entry }: { entry: PlannedEntry }): ReactNode {
   const { solid } = getProjectColors(entry.project.color, useTheme());
   const describeEntry = useEntryDescription();
   const { names, times, duration } = describeEntry(entry);
+  const isLargeText = useIsLargeText();
   const { note } = entry.draft;
   return (
     <View accessible style={styles.row}>
       <View style={[styles.colorBar, { backgroundColor: solid }]} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.texts}>
+        <View style={!isLargeText && styles.titleLine}>
+          <AppText weight="semibold" numberOfLines={2} style={!isLargeText && styles.texts}>
             {note || names}
           </AppText>
           <AppText weight="semibold" isTabular>

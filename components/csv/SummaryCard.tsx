@@ -9,10 +9,11 @@ import { type Figure, FigureRow } from '@/components/figures/FigureRow';
 import { formatDateRange } from '@/components/period/periodLabels';
 import { SPACING } from '@/constants/theme';
 import type { DateRange } from '@/domain/dateRange';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 interface SummaryCardProps {
   caption: string;
-  range: DateRange;
+  range: DateRange | null;
   headline: string;
   figures: Figure[];
   /** Notices, below the figures. */
@@ -34,9 +35,11 @@ export function SummaryCard({
           <AppText variant="caption" color="textMuted">
             {caption}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatDateRange(range)}
-          </AppText>
+          {range && (
+            <AppText variant="caption" color="textMuted">
+              {formatDateRange(range).split(' – ').map(preventLineBreaks).join(' – ')}
+            </AppText>
+          )}
         </View>
         <FittedText variant="headline" fullSizeLength={13}>
           {headline}

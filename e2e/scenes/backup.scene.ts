@@ -1,25 +1,24 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { chooseBackupFile, exportBackupFile } from '../support/backupActions';
+import {
+  chooseBackupFile,
+  exportBackupFile,
+  FIXTURE_FILE,
+  openSettings,
+} from '../support/backupActions';
 import { test } from '../support/sceneFixtures';
 import { suspendStatement } from '../support/suspendStatement';
-
-const FIXTURE_FILE = {
-  name: 'worthwhile-backup-2027-01-21.json',
-  buffer: readFileSync(join(__dirname, '../../test/fixtures/version1/backup.json')),
-};
 
 test('export, restore and erase', async ({ app, page, capture }) => {
   await app.open('/?scenario=sample');
   await app.pressButton('Start timer for Inkwell');
-  await app.getControl('button', 'Settings').or(app.getControl('tab', 'Settings')).click();
+  await openSettings(app);
 
   const resumeExport = await suspendStatement(page, 'FROM transactions WHERE rowid');
   const pendingFile = exportBackupFile(app);
+  await app.getText(/^Exporting…/).waitFor();
   await capture('settings-exporting');
   await resumeExport();
   const backupFile = await pendingFile;
+  await app.getText(/^Last export: /).waitFor();
   await capture('settings-exported');
 
   await app.pressButton('Erase all data');
@@ -31,6 +30,7 @@ test('export, restore and erase', async ({ app, page, capture }) => {
   await app.pressButton('Restore a backup');
   await capture('restore-start');
   await chooseBackupFile(app, { ...backupFile, buffer: backupFile.buffer.subarray(0, -20) });
+  await app.getText(/^This backup is incomplete/).waitFor();
   await capture('restore-truncated');
   const inconsistentText = backupFile.buffer
     .toString()
@@ -39,8 +39,10 @@ test('export, restore and erase', async ({ app, page, capture }) => {
     name: 'Copy of worthwhile-backup-2027-01-21 (edited by hand) (2).json',
     buffer: Buffer.from(inconsistentText),
   });
+  await app.getText(/^This backup is inconsistent/).waitFor();
   await capture('restore-inconsistent');
   await chooseBackupFile(app, FIXTURE_FILE);
+  await app.getControl('button', 'Replace all data').waitFor();
   await capture('restore-preview');
   await app.pressButton('Replace all data');
   await capture('restore-confirmation');
@@ -58,6 +60,7 @@ test('restore into an empty app with failing storage', async ({ app, capture }) 
   await app.open('/settings?storage=failing');
   await app.pressButton('Restore a backup');
   await chooseBackupFile(app, FIXTURE_FILE);
+  await app.getControl('button', 'Restore backup').waitFor();
   await capture('restore-preview-empty');
   await app.pressButton('Restore backup');
   await app.getText('Couldn’t restore the backup').waitFor();
@@ -69,6 +72,7 @@ test('storage error', async ({ app, page, capture }) => {
   await capture('storage-error');
   await app.pressButton('Restore a backup');
   await chooseBackupFile(app, FIXTURE_FILE);
+  await app.getControl('button', 'Replace all data').waitFor();
   await capture('restore-preview-unreadable');
   await app.pressButton('Close');
 
@@ -77,9 +81,11 @@ test('storage error', async ({ app, page, capture }) => {
   });
   await app.pressButton('Restore a backup');
   await chooseBackupFile(app, FIXTURE_FILE);
+  await app.getControl('progressbar', 'Checking the file').waitFor();
   await capture('restore-checking');
   await app.pressButton('Close');
 
   await app.pressButton('Try again');
+  await app.getText('Your data still won’t open').waitFor();
   await capture('storage-error-repeated');
 });

@@ -17,8 +17,13 @@ const EXTREME_FILE = [
   'Total,,,,',
 ].join('\n');
 
-test('CSV export', async ({ app, capture }) => {
-  await app.open('/export-csv?scenario=sample');
+test('CSV export', async ({ app, page, capture }) => {
+  await app.open('/settings?scenario=sample');
+  const resumeQuery = await suspendStatement(page, 'AS allocationCount');
+  await app.pressButton('Export CSV');
+  await app.getControl('progressbar', 'Loading').waitFor();
+  await capture('export-csv-loading');
+  await resumeQuery();
   await app.getText('In this file').waitFor();
   await capture('export-csv-time');
   await app.selectOption('Money');
@@ -28,26 +33,31 @@ test('CSV export', async ({ app, capture }) => {
   await app.pickDate('From', '2020-01-01');
   await app.pickDate('To', '2020-01-31');
   await app.pressButton('Use this range');
+  await app.getText('No money is logged in this period.').waitFor();
   await capture('export-csv-empty');
 
   await app.open('/export-csv?scenario=extreme');
   await app.getText('In this file').waitFor();
   await capture('export-csv-extreme');
   await app.open('/export-csv?storage=unreadable');
+  await app.getControl('button', 'Try again').last().waitFor();
   await capture('export-csv-load-error');
 });
 
 test('CSV import, from start to result', async ({ app, page, capture }) => {
   await app.open('/import-time');
   await capture('import-start');
-  const resumeCheck = await suspendStatement(page, 'entry.start_ms IN');
+  const resumeCheck = await suspendStatement(page, 'FROM activities');
   await app.chooseFile('Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
+  await app.getControl('progressbar', 'Checking the file').waitFor();
   await capture('import-checking');
   await resumeCheck();
+  await app.getText('Ready to import').waitFor();
   await capture('import-preview-no-rate');
   await app.pressButton(/^Set your hourly rate/);
   await app.fillField('Default hourly rate', '50');
   await app.pressButton('Save rate');
+  await app.getText('$129.17').waitFor();
   await capture('import-preview');
   await app.pressButton('New projects, 2');
   await capture('import-new-projects');
@@ -59,6 +69,7 @@ test('CSV import, from start to result', async ({ app, page, capture }) => {
 
   const resumeImport = await suspendStatement(page, 'INSERT INTO time_entries');
   await app.pressButton('Import 3 entries');
+  await app.getControl('progressbar', 'Importing').waitFor();
   await capture('import-progress');
   await resumeImport();
   await app.getText('Import complete').waitFor();
@@ -66,30 +77,38 @@ test('CSV import, from start to result', async ({ app, page, capture }) => {
 
   await app.open('/import-time?storage=failing');
   await app.chooseFile('Toggl 2024.csv', readCsvFixture('toggl-classic.csv'));
+  await app.getText('Nothing to import').waitFor();
   await capture('import-nothing-new');
   await app.pressButton('Duplicates, 3');
   await capture('import-duplicates');
   await app.closeSheet();
   await app.chooseFile('Harvest.csv', readCsvFixture('harvest.csv'));
   await app.pressButton('Import 3 entries');
+  await app.getText('Couldn’t import the entries').waitFor();
   await capture('import-failed-save');
 });
 
 test('CSV import of invalid, ambiguous and extreme files', async ({ app, capture }) => {
   await app.open('/import-time?scenario=extreme');
   await app.chooseFile('Hours.csv', Buffer.from('Date,Hours,Note\n2025-04-03,1,Café', 'latin1'));
+  await app.getText('Can’t import this file').waitFor();
   await capture('import-refused');
   await app.chooseFile('Hours.csv', 'When,Project,Duration\n03/04/2025,Inkwell,90');
+  await app.getText('Which column is which?').waitFor();
   await capture('import-question-columns');
   await app.pressButton('Date, None');
   await app.selectOption('When');
+  await app.getText('How are dates written?').scrollIntoViewIfNeeded();
   await capture('import-question-date-order');
   await app.selectOption('Day first');
+  await app.getText('Hours, minutes or seconds?').scrollIntoViewIfNeeded();
   await capture('import-question-duration-unit');
 
   await app.chooseFile('Clockify_Time_Report_Detailed_01_01_2020-14_04_2023.csv', EXTREME_FILE);
   await app.getControl('button', 'Import 1,140 entries').waitFor();
   await capture('import-preview-extreme');
+  await app.getText('First entries').evaluate((heading) => heading.scrollIntoView());
+  await capture('import-entries-extreme');
   await app.pressButton(/^Shortened names/);
   await capture('import-shortened-names');
   await app.closeSheet();

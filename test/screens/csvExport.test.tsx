@@ -26,11 +26,23 @@ test('Settings opens the export of all time entries', async () => {
   expect(screen.getByText('2 entries')).toBeOnTheScreen();
 });
 
+test('the summary of all time names no dates', async () => {
+  await renderExport();
+  expect(screen.queryByText(/Dec 2026/)).toBeNull();
+});
+
+test('the summary of a period names its dates', async () => {
+  await renderExport();
+  await pressButton('Period, All time');
+  await selectOption('Last month');
+  expect(screen.getByText('1–31 Dec 2026')).toBeOnTheScreen();
+});
+
 test('the shared file is named after its contents and period', async () => {
   const context = await renderExport();
   await pressButton('Period, All time');
   await selectOption('Last year');
-  await pressButton('Export 1 row');
+  await pressButton('Export 1 entry');
   expect(context.fileTransfer.sharedFiles).toMatchObject([
     { name: 'worthwhile-time-2026-01-01-to-2026-12-31.csv', format: 'csv' },
   ]);
@@ -54,8 +66,8 @@ test('a period without records cannot be exported', async () => {
 
 test('a double tap shares one file', async () => {
   const context = await renderExport();
-  await pressButton('Export 2 rows');
-  await pressButton('Export 2 rows');
+  await pressButton('Export 2 entries');
+  await pressButton('Export 2 entries');
   expect(context.fileTransfer.sharedFiles).toHaveLength(1);
 });
 
