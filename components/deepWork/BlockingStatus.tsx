@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },
 });

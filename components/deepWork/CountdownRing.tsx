@@ -10,6 +10,7 @@ import {
   getRemainingMs,
 } from '@/domain/deepWork';
 import { useClock } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { formatCountdown } from '@/utils/durationFormat';
 
 import { ProgressRing } from './ProgressRing';
@@ -20,6 +21,8 @@ const FONT_RATIO = 0.22;
 const FONT_RATIO_WITH_HOURS = 0.18;
 
 const MIN_SIZE_FOR_LARGE_CAPTION = 280;
+/** The ring does not grow with the system text size. */
+const MAX_CAPTION_FONT_SCALE = 1.4;
 
 interface CountdownRingProps {
   session: DeepWorkSession;
@@ -33,6 +36,8 @@ export function CountdownRing({ session, size }: CountdownRingProps): ReactNode 
   const isPaused = session.state === 'paused';
   const showsHours = remainingMs > HOUR_MS - SECOND_MS;
   const fontSize = size * (showsHours ? FONT_RATIO_WITH_HOURS : FONT_RATIO);
+  const separator = useIsLargeText() ? '\n' : ' · ';
+  const endText = `${remainingMs > 0 ? 'ends' : 'ended'} ${formatTime(plannedEndMs)}`;
 
   return (
     <ProgressRing
@@ -57,9 +62,9 @@ export function CountdownRing({ session, size }: CountdownRingProps): ReactNode 
         weight="medium"
         color="textMuted"
         isCentered
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
       >
-        of {session.plannedMinutes} min · {isPaused ? 'paused' : `ends ${formatTime(plannedEndMs)}`}
+        {`of ${session.plannedMinutes} min${separator}${isPaused ? 'paused' : endText}`}
       </AppText>
     </ProgressRing>
   );

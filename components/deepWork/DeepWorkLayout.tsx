@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { useToastClearance } from '@/components/common/overlay/useToastClearance';
 import { FormScrollView } from '@/components/form/FormScrollView';
-import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { MAX_FORM_WIDTH, MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 
 const CLOSE_ICONS = { Minimise: 'chevron-down', Close: 'close' } as const;
 
@@ -51,7 +51,13 @@ export function DeepWorkLayout({
       <View onAccessibilityEscape={onClose} style={[styles.fill, safeAreaPadding]}>
         <View style={styles.header}>
           <IconButton icon={CLOSE_ICONS[closeLabel]} label={closeLabel} onPress={onClose} />
-          <AppText role="heading" variant="heading" isCentered style={styles.fill}>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCentered
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.fill}
+          >
             Deep Work
           </AppText>
           <View style={styles.headerAction}>{headerAction}</View>
@@ -85,9 +91,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   headerAction: { minWidth: MIN_TOUCH_SIZE },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
-  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.sm },
-  footer: { maxWidth: MAX_FORM_WIDTH, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  footer: { maxWidth: MAX_FORM_WIDTH, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
 });

@@ -13,6 +13,7 @@ import { useQuery } from '@/hooks/useQuery';
 
 import { DeepWorkLayout } from './DeepWorkLayout';
 import { LiveSessionView } from './LiveSessionView';
+import { RingSkeleton } from './RingSkeleton';
 import { SessionSummary } from './SessionSummary';
 
 function SessionContent({ sessionId }: { sessionId: string }): ReactNode {
@@ -32,6 +33,7 @@ function SessionContent({ sessionId }: { sessionId: string }): ReactNode {
     return (
       <DeepWorkLayout closeLabel="Minimise" onClose={closeScreen}>
         {hasError && <LoadError onRetry={retry} />}
+        {!hasError && !isDeleted && <RingSkeleton />}
       </DeepWorkLayout>
     );
   }

@@ -6,6 +6,7 @@ import { ColorDot } from '@/components/common/ColorDot';
 import { MAX_FORM_WIDTH, SPACING } from '@/constants/theme';
 import type { DeepWorkSession } from '@/domain/deepWork';
 import type { TrackerSubject } from '@/domain/liveTracker';
+import { useIsLargeText, useLayoutSize } from '@/hooks/useLayout';
 
 import { BlockingStatus } from './BlockingStatus';
 import { CountdownRing } from './CountdownRing';
@@ -19,7 +20,7 @@ const RING_WIDTH_RATIO = 0.76;
 /** Window height that the other parts of the screen need, by orientation. */
 const PORTRAIT_RESERVED_HEIGHT = 356;
 const LANDSCAPE_RESERVED_HEIGHT = 130;
-const MAX_SHORT_WINDOW_HEIGHT = 700;
+const MAX_CONDENSED_WINDOW_HEIGHT = 700;
 
 interface LiveSessionViewProps extends TrackerSubject {
   session: DeepWorkSession;
@@ -39,8 +40,10 @@ export function LiveSessionView({
   onMinimize,
 }: LiveSessionViewProps): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isShortWindow = height <= MAX_SHORT_WINDOW_HEIGHT;
-  const gap = isShortWindow ? SPACING.md : SPACING.xl;
+  const isCompact = useLayoutSize() === 'compact';
+  const isLargeText = useIsLargeText();
+  const isCondensed = height <= MAX_CONDENSED_WINDOW_HEIGHT || (isCompact && isLargeText);
+  const gap = isCondensed ? SPACING.md : SPACING.xl;
   const layoutProps = {
     closeLabel: 'Minimise',
     onClose: onMinimize,
@@ -50,9 +53,9 @@ export function LiveSessionView({
   const subject = (
     <View style={styles.subject}>
       <AppText
-        variant={isShortWindow ? 'title' : 'screenTitle'}
+        variant={isCondensed ? 'title' : 'screenTitle'}
         isCentered
-        numberOfLines={isShortWindow ? 1 : 2}
+        numberOfLines={isCondensed ? 1 : 2}
       >
         {project.name}
       </AppText>

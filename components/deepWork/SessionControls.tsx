@@ -67,5 +67,5 @@ export function SessionControls({ session }: { session: DeepWorkSession }): Reac
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md },
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -12,6 +12,7 @@ import { useFormatter } from '@/contexts/LocaleContext';
 import { type DeepWorkSession, getPlannedMs } from '@/domain/deepWork';
 import type { TrackerSubject } from '@/domain/liveTracker';
 import { getEntryCostMinor, getEntryDurationMs, type TimeEntry } from '@/domain/timeEntry';
+import { useFontScale } from '@/hooks/useLayout';
 import { formatDuration } from '@/utils/durationFormat';
 import { formatTrackerSubject } from '@/utils/trackerFormat';
 
@@ -20,7 +21,7 @@ import { ProgressRing, RING_TRANSITION_MS } from './ProgressRing';
 /** With less space than this, the ring is omitted so that the note field stays visible. */
 const MIN_RING_SIZE = 72;
 const MAX_RING_SIZE = 168;
-/** Window height that the other parts of the summary need. */
+/** Window height that the other parts of the summary need at the default text size. */
 const RESERVED_HEIGHT = 540;
 
 export interface SessionResultProps extends TrackerSubject {
@@ -32,7 +33,8 @@ export interface SessionResultProps extends TrackerSubject {
 export function SessionResult({ session, entry, ...subject }: SessionResultProps): ReactNode {
   const { formatDateTime, formatMoney, formatTime } = useFormatter();
   const { height } = useWindowDimensions();
-  const ringSize = Math.min(MAX_RING_SIZE, height - RESERVED_HEIGHT);
+  const fontScale = useFontScale();
+  const ringSize = Math.min(MAX_RING_SIZE, height - RESERVED_HEIGHT * fontScale);
   const focusedMs = getEntryDurationMs(entry);
   const figures = [
     { label: 'Focused', value: formatDuration(focusedMs) },

@@ -1,6 +1,6 @@
-import { useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useIsModalOpen } from '@/components/navigation/useIsModalOpen';
 import { useServices } from '@/contexts/ServicesContext';
 import { isSessionLive } from '@/domain/deepWork';
 import { findSessionToReopen } from '@/services/trackerPointer';
@@ -13,7 +13,7 @@ import { openDeepWork } from './openDeepWork';
  */
 export function useSummaryRequest(): () => void {
   const services = useServices();
-  const isModalOpen = useSegments()[0] === '(modals)';
+  const isModalOpen = useIsModalOpen();
   const [isRequested, setIsRequested] = useState(false);
 
   useEffect(() => {
