@@ -2,8 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DialogContext, type DialogOptions, type ShowDialog } from '@/contexts/DialogContext';
+import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 
 import { Dialog } from './Dialog';
+import { WindowOverlay } from './WindowOverlay';
 
 interface DialogRequest {
   id: number;
@@ -11,9 +13,20 @@ interface DialogRequest {
   resolveChoice: (choice: string | null) => void;
 }
 
+/** Receives the second tap of the double tap that closed a dialog. */
+function SecondTapBlocker(): ReactNode {
+  if (!useDoubleTapLock()) return null;
+  return (
+    <WindowOverlay isModal={false}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </WindowOverlay>
+  );
+}
+
 /** Shows the requested dialogs one at a time, in the order of the requests. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [requests, setRequests] = useState<DialogRequest[]>([]);
+  const [completedId, setCompletedId] = useState<number | null>(null);
   const lastIdRef = useRef(0);
   const [currentRequest] = requests;
 
@@ -32,6 +45,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   function completeRequest(request: DialogRequest, choice: string | null): void {
     setRequests((pending) => pending.filter(({ id }) => id !== request.id));
+    setCompletedId(request.id);
     request.resolveChoice(choice);
   }
 
@@ -47,6 +61,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           onChoose={(choice) => completeRequest(currentRequest, choice)}
         />
       )}
+      {!currentRequest && completedId !== null && <SecondTapBlocker key={completedId} />}
     </DialogContext>
   );
 }
