@@ -236,6 +236,14 @@ describe('a saved entry', () => {
     ]);
   });
 
+  test('the toast of a duplicate states its start time', async () => {
+    await renderEditForm();
+
+    await pressButton('Duplicate to today');
+
+    expect(screen.getByText('Entry duplicated to today, 9:00 AM')).toBeOnTheScreen();
+  });
+
   test('deleting offers Undo', async () => {
     const context = await renderEditForm();
 

@@ -8,7 +8,7 @@ import { FormButtons } from '@/components/form/FormButtons';
 import { FormLayout } from '@/components/form/FormLayout';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useFormHost } from '@/contexts/FormHostContext';
-import { useToday } from '@/contexts/LocaleContext';
+import { useFormatter, useToday } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { EntryFormData } from '@/database/entryChoices';
 import {
@@ -41,6 +41,7 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
   const services = useServices();
   const settings = useSettings();
   const today = useToday();
+  const { formatTime } = useFormatter();
   const { closeForm } = useFormHost();
   const [newId] = useState(() => createUuid());
   const entryId = savedEntry?.id ?? newId;
@@ -67,9 +68,10 @@ export function TimeEntryForm({ title, data, defaultValues }: TimeEntryFormProps
   const duplicateAction = useAction(
     'Couldn’t duplicate the entry',
     async (input: TimeEntryInput) => {
-      await saveTimeEntry(services, newId, { ...input, ...copySpanToDate(input, today) });
+      const duplicate = { ...input, ...copySpanToDate(input, today) };
+      await saveTimeEntry(services, newId, duplicate);
       closeForm();
-      showToast('Entry duplicated to today');
+      showToast(`Entry duplicated to today, ${formatTime(duplicate.startMs)}`);
     },
   );
 
