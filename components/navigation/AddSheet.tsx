@@ -14,21 +14,21 @@ export function AddSheet(props: AddSheetProps): ReactNode {
   const items: MenuItem[] = [
     {
       label: 'Start timer',
-      detail: 'Track what you are working on now',
+      detail: 'Track your work as you go',
       icon: 'play',
       tone: 'warning',
       onPress: () => openTrackerSheet({ mode: 'timer' }),
     },
     {
       label: 'Deep Work',
-      detail: 'A focused session with a countdown',
+      detail: 'Focus with a countdown',
       icon: 'flash',
       tone: 'warning',
       onPress: () => openTrackerSheet({ mode: 'deepWork' }),
     },
     {
       label: 'Log time',
-      detail: 'Add work you have already done',
+      detail: 'Add work you’ve already done',
       icon: 'time-outline',
       onPress: () => router.navigate('/time-entry'),
     },
@@ -48,7 +48,7 @@ export function AddSheet(props: AddSheetProps): ReactNode {
     },
     {
       label: 'Release',
-      detail: 'What shipped, and why it mattered',
+      detail: 'What you shipped, and why',
       icon: 'rocket-outline',
       onPress: () => router.navigate('/release'),
     },

@@ -25,7 +25,7 @@ export function NavigationRail({ onAdd }: { onAdd: () => void }): ReactNode {
     <SidePanel
       width={hasTwoColumns ? TWO_COLUMN_RAIL_WIDTH : RAIL_WIDTH}
       padding={SPACING.sm}
-      footer={<RailTrackerBanner />}
+      footer={<RailTrackerBanner isHorizontal={hasTwoColumns} />}
     >
       {!hasTwoColumns && (
         <View style={styles.brand}>

@@ -18,15 +18,22 @@ import { useSideNavigation } from './useSideNavigation';
 
 const SIDEBAR_WIDTH = 248;
 
+const LABEL_STYLES = {
+  destination: { color: 'textMuted', weight: 'semibold' },
+  project: { color: 'text', weight: 'medium' },
+} as const;
+
 interface SidebarItemProps {
+  kind: keyof typeof LABEL_STYLES;
   label: string;
   leading: ReactNode;
   isActive: boolean;
   onPress: () => void;
 }
 
-function SidebarItem({ label, leading, isActive, onPress }: SidebarItemProps): ReactNode {
+function SidebarItem({ kind, label, leading, isActive, onPress }: SidebarItemProps): ReactNode {
   const styles = useStyles();
+  const { color, weight } = LABEL_STYLES[kind];
   return (
     <Touchable
       role="tab"
@@ -38,7 +45,8 @@ function SidebarItem({ label, leading, isActive, onPress }: SidebarItemProps): R
       <View style={styles.leading}>{leading}</View>
       <AppText
         variant="label"
-        color={isActive ? 'textOnAccent' : 'textMuted'}
+        weight={weight}
+        color={isActive ? 'textOnAccent' : color}
         numberOfLines={1}
         style={styles.label}
       >
@@ -67,6 +75,7 @@ export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
         {destinations.map(({ href, label, icon, activeIcon }) => (
           <SidebarItem
             key={href}
+            kind="destination"
             label={label}
             leading={
               isActivePath(href) ? (
@@ -89,6 +98,7 @@ export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
             {activeProjects.map(({ id, name, color }) => (
               <SidebarItem
                 key={id}
+                kind="project"
                 label={name}
                 leading={<ColorDot color={color} />}
                 isActive={isActivePath(`/projects/${id}`)}
@@ -112,6 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
   activeItem: { backgroundColor: colors.text },

@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import type { Destination } from './destinations';
@@ -16,12 +17,14 @@ interface TabItemProps {
 }
 
 export function TabLabel({ label, isActive }: { label: string; isActive: boolean }): ReactNode {
+  const styles = useStyles();
   return (
     <AppText
       variant="micro"
       weight={isActive ? 'bold' : 'medium'}
       color={isActive ? 'text' : 'textMuted'}
       maxFontSizeMultiplier={1.1}
+      style={styles.label}
     >
       {label}
     </AppText>
@@ -63,4 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 10,
   },
   activeTile: { backgroundColor: colors.text },
+  // In a 320 pt window "Dashboard" is wider than its tab, and would wrap in the middle of the word.
+  label: { marginHorizontal: -SPACING.sm },
 }));

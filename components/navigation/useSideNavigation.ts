@@ -1,6 +1,8 @@
 import { type Href, router, usePathname } from 'expo-router';
+import { useState } from 'react';
 
 import { type Destination, SETTINGS_DESTINATION, TAB_DESTINATIONS } from './destinations';
+import { useIsModalOpen } from './useIsModalOpen';
 
 const DESTINATIONS = [...Object.values(TAB_DESTINATIONS), SETTINGS_DESTINATION];
 
@@ -12,8 +14,17 @@ interface SideNavigation {
   openSection: (href: Href) => void;
 }
 
-export function useSideNavigation(): SideNavigation {
+/** Returns the current pathname or, while a modal is open, that of the screen behind it. */
+function useMainPathname(): string {
   const pathname = usePathname();
+  const isModalOpen = useIsModalOpen();
+  const [mainPathname, setMainPathname] = useState(isModalOpen ? '/' : pathname);
+  if (!isModalOpen && pathname !== mainPathname) setMainPathname(pathname);
+  return mainPathname;
+}
+
+export function useSideNavigation(): SideNavigation {
+  const pathname = useMainPathname();
   return {
     destinations: DESTINATIONS,
     isActivePath: (path) => pathname === path || pathname.startsWith(`${path}/`),

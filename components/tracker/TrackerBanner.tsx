@@ -11,33 +11,46 @@ import { formatTrackerSubject } from '@/utils/trackerFormat';
 import { BannerFrame } from './BannerFrame';
 import { TrackerClock, TrackerCost } from './TrackerClock';
 
-/** A narrower window has room only for the project, the cost and the clock. */
+/** At the default text size, a narrower window fits only the project, the cost and the clock. */
 const MIN_FULL_BANNER_WIDTH = 360;
 
 /** A banner cannot grow wider. The sheet or screen that it opens has the same text at full scale. */
-const TEXT_PROPS = { color: 'trackerText', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
-const MUTED_TEXT_PROPS = { ...TEXT_PROPS, color: 'trackerTextMuted' } as const;
+const MAX_BANNER_FONT_SCALE = 1.3;
 
-/** A session's clock counts down, so its text also has the elapsed time. */
-function formatProgress(tracker: LiveTracker, cost: string, duration: string): string {
-  if (tracker.kind === 'timer') return `${cost} so far`;
-  const isPaused = tracker.session.state === 'paused';
-  return isPaused ? `Paused · ${duration} · ${cost}` : `${duration} · ${cost} so far`;
+const TEXT_PROPS = {
+  color: 'trackerText',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_BANNER_FONT_SCALE,
+} as const;
+const MUTED_TEXT_PROPS = { ...TEXT_PROPS, color: 'trackerTextMuted' } as const;
+const COST_TEXT_PROPS = { ...MUTED_TEXT_PROPS, adjustsFontSizeToFit: true } as const;
+
+function isTrackerPaused(tracker: LiveTracker): boolean {
+  return tracker.kind === 'deepWork' && tracker.session.state === 'paused';
+}
+
+function formatTitle(tracker: LiveTracker, runningTitle: string): string {
+  return isTrackerPaused(tracker) ? `Paused · ${tracker.project.name}` : runningTitle;
 }
 
 interface ProgressTextProps {
   tracker: LiveTracker;
-  maxLineCount: number;
+  isCondensed: boolean;
 }
 
-function ProgressText({ tracker, maxLineCount }: ProgressTextProps): ReactNode {
+/** A session's clock counts down, so its text also has the elapsed time. */
+function ProgressText({ tracker, isCondensed }: ProgressTextProps): ReactNode {
+  function formatProgress(cost: string, duration: string): string {
+    if (tracker.kind === 'timer') return `${cost} so far`;
+    return isCondensed ? `${duration} · ${cost}` : `${duration} · ${cost} so far`;
+  }
+
   return (
     <TrackerCost
       tracker={tracker}
-      formatText={(cost, duration) => formatProgress(tracker, cost, duration)}
+      formatText={formatProgress}
       style={styles.progress}
-      {...MUTED_TEXT_PROPS}
-      numberOfLines={maxLineCount}
+      {...COST_TEXT_PROPS}
     />
   );
 }
@@ -45,20 +58,21 @@ function ProgressText({ tracker, maxLineCount }: ProgressTextProps): ReactNode {
 /** The live tracker on a compact window. */
 export function TrackerBanner(): ReactNode {
   const tracker = useLiveTracker();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_BANNER_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
   if (!tracker) return null;
   const isTimer = tracker.kind === 'timer';
+  const isCondensed = width < MIN_FULL_BANNER_WIDTH * Math.min(fontScale, MAX_BANNER_FONT_SCALE);
   return (
     <BannerFrame tracker={tracker} style={styles.rowFrame} contentStyle={styles.barContent}>
-      {!isNarrow && (
+      {!isCondensed && (
         <Icon name={isTimer ? 'ellipse' : 'flash'} size={isTimer ? 12 : 16} color="trackerAccent" />
       )}
       <View style={styles.barTexts}>
         <AppText variant="label" {...TEXT_PROPS}>
-          {tracker.project.name}
+          {formatTitle(tracker, tracker.project.name)}
         </AppText>
         <View style={styles.detail}>
-          {isTimer && !isNarrow && (
+          {isTimer && !isCondensed && (
             <View style={styles.activity}>
               <AppText variant="caption" style={styles.activityName} {...MUTED_TEXT_PROPS}>
                 {tracker.activity.name}
@@ -68,12 +82,12 @@ export function TrackerBanner(): ReactNode {
               </AppText>
             </View>
           )}
-          <ProgressText tracker={tracker} maxLineCount={1} />
+          <ProgressText tracker={tracker} isCondensed={isCondensed} />
         </View>
       </View>
       <TrackerClock
         tracker={tracker}
-        variant={isNarrow ? 'heading' : 'title'}
+        variant={width < MIN_FULL_BANNER_WIDTH ? 'heading' : 'title'}
         weight="semibold"
         {...TEXT_PROPS}
       />
@@ -87,27 +101,32 @@ export function SidebarTrackerBanner(): ReactNode {
   return (
     <BannerFrame tracker={tracker} style={styles.rowFrame} contentStyle={styles.sidebarContent}>
       <AppText variant="caption" {...MUTED_TEXT_PROPS}>
-        {formatTrackerSubject(tracker)}
+        {formatTitle(tracker, formatTrackerSubject(tracker))}
       </AppText>
       <TrackerClock tracker={tracker} variant="title" weight="semibold" {...TEXT_PROPS} />
-      <ProgressText tracker={tracker} maxLineCount={2} />
+      <ProgressText tracker={tracker} isCondensed />
     </BannerFrame>
   );
 }
 
-export function RailTrackerBanner(): ReactNode {
+/** With `isHorizontal`, the button is beside the texts instead of below them. */
+export function RailTrackerBanner({ isHorizontal }: { isHorizontal: boolean }): ReactNode {
   const tracker = useLiveTracker();
   if (!tracker) return null;
   return (
-    <BannerFrame tracker={tracker} style={styles.railFrame} contentStyle={styles.railContent}>
-      <AppText variant="micro" isCentered {...MUTED_TEXT_PROPS}>
-        {tracker.project.name}
+    <BannerFrame
+      tracker={tracker}
+      style={isHorizontal ? styles.rowFrame : styles.columnFrame}
+      contentStyle={isHorizontal ? styles.railRowContent : styles.railColumnContent}
+    >
+      <AppText variant="micro" isCentered={!isHorizontal} {...MUTED_TEXT_PROPS}>
+        {isTrackerPaused(tracker) ? 'Paused' : tracker.project.name}
       </AppText>
       <TrackerClock
         tracker={tracker}
         variant="caption"
         weight="semibold"
-        isCentered
+        isCentered={!isHorizontal}
         adjustsFontSizeToFit
         {...TEXT_PROPS}
       />
@@ -115,8 +134,8 @@ export function RailTrackerBanner(): ReactNode {
         tracker={tracker}
         formatText={(cost) => cost}
         variant="micro"
-        isCentered
-        {...MUTED_TEXT_PROPS}
+        isCentered={!isHorizontal}
+        {...COST_TEXT_PROPS}
       />
     </BannerFrame>
   );
@@ -124,6 +143,7 @@ export function RailTrackerBanner(): ReactNode {
 
 const styles = StyleSheet.create({
   rowFrame: { flexDirection: 'row', paddingRight: 10 },
+  columnFrame: { paddingVertical: SPACING.md },
   barContent: {
     flex: 1,
     minHeight: 64,
@@ -141,6 +161,6 @@ const styles = StyleSheet.create({
   separator: { flexShrink: 0, marginHorizontal: SPACING.xs },
   progress: { flexShrink: 0, maxWidth: '100%' },
   sidebarContent: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: 10 },
-  railFrame: { paddingBottom: SPACING.md },
-  railContent: { alignSelf: 'stretch', gap: 2, paddingHorizontal: 5, paddingTop: SPACING.md },
+  railRowContent: { flex: 1, paddingLeft: 14, paddingVertical: SPACING.sm },
+  railColumnContent: { alignSelf: 'stretch', gap: 2, paddingHorizontal: 5 },
 });

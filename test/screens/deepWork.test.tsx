@@ -67,6 +67,15 @@ describe('running screen', () => {
     expect(screen.getByText('of 60 min · ends 10:00 AM')).toBeOnTheScreen();
   });
 
+  test('shows the planned end as past after a failed write at completion', async () => {
+    const { databaseDriver } = await renderWithSession();
+    databaseDriver.failWrites();
+
+    await elapseMinutes(50);
+
+    expect(screen.getByText('of 50 min · ended 9:50 AM')).toBeOnTheScreen();
+  });
+
   test('an extension that has not been rendered yet overrides the previous deadline', async () => {
     let sessionId = '';
     const context = await renderTrackerApp({
@@ -169,8 +178,8 @@ describe('running screen', () => {
 });
 
 describe('minimised session', () => {
-  async function renderMinimizedSession() {
-    const context = await renderWithSession();
+  async function renderMinimizedSession(options?: Parameters<typeof renderWithSession>[0]) {
+    const context = await renderWithSession(options);
     await elapseMinutes(20);
     await pressButton('Minimise');
     return context;
@@ -190,6 +199,17 @@ describe('minimised session', () => {
 
     expect(await readLiveTracker(context)).toMatchObject({ session: { state: 'paused' } });
   });
+
+  test.each(['compact', 'medium', 'wide'] as const)(
+    'the banner of a %s window says that the session is paused',
+    async (windowSize) => {
+      await renderMinimizedSession({ windowSize });
+
+      await pressButton('Pause Deep Work');
+
+      expect(screen.getByRole('button', { name: /Paused.*\$20\.00/ })).toBeOnTheScreen();
+    },
+  );
 
   test('stopping it from the project card opens the summary', async () => {
     await renderMinimizedSession();

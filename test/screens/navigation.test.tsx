@@ -24,7 +24,17 @@ test.each(['compact', 'medium', 'wide'])(
   },
 );
 
-test('the sidebar leaves a pushed screen for a tab', async () => {
+test('the rail keeps its selected tab behind a modal', async () => {
+  await renderApp({ windowSize: 'medium', url: '/money' });
+
+  await pressButton('Add');
+  await pressButton('Release');
+
+  const selectedTab = screen.getByRole('tab', { selected: true, includeHiddenElements: true });
+  expect(selectedTab).toHaveTextContent(/Money/);
+});
+
+test('a sidebar tab replaces a pushed screen', async () => {
   await renderApp({ windowSize: 'wide', url: '/settings/activities' });
 
   await openTab('Dashboard');
