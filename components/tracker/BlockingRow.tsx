@@ -10,6 +10,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
 
 interface BlockingRowProps {
@@ -21,6 +22,7 @@ export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { blocker } = useServices();
+  const isLargeText = useIsLargeText();
   const hasSelection = useSettings().distractionSelection !== null;
 
   if (!blocker.isSupported) {
@@ -33,7 +35,7 @@ export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
         onPress={() => router.navigate('/distractions')}
         style={styles.link}
       >
-        <IconTile icon="shield-checkmark-outline" />
+        {!isLargeText && <IconTile icon="shield-checkmark-outline" />}
         <View style={styles.texts}>
           <AppText weight="semibold">Block distractions</AppText>
           <AppText variant="caption" color="textMuted">

@@ -8,7 +8,6 @@ import { DateTimeRow } from '@/components/common/DateRow';
 import { Grid } from '@/components/common/Grid';
 import { Sheet } from '@/components/common/overlay/Sheet';
 import { RowGroup } from '@/components/common/RowGroup';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextButton } from '@/components/common/TextButton';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SPACING } from '@/constants/theme';
@@ -21,12 +20,13 @@ import type { LiveTimer } from '@/domain/liveTracker';
 import type { RunningTimer } from '@/domain/timeEntry';
 import { createTimerChangesSchema, type TimerChanges } from '@/domain/timer';
 import { useAction } from '@/hooks/useAction';
+import { useCloseConfirmation } from '@/hooks/useCloseConfirmation';
 import { useQuery } from '@/hooks/useQuery';
 import { discardTimer, editTimer } from '@/services/timer';
 
+import { ChipSection } from './ChipSection';
 import { TimerCard } from './TimerCard';
 import { DISCARD_TIMER_DIALOG } from './trackerDialogs';
-import { useCloseConfirmation } from './useCloseConfirmation';
 
 interface TimerFieldsProps {
   tracker: LiveTimer;
@@ -43,6 +43,9 @@ function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
   const { data: activities } = useQuery(listActivities);
   const { field: startMs, fieldState: startState } = useController({ control, name: 'startMs' });
   const { field: activityId } = useController({ control, name: 'activityId' });
+  const { errors, isSubmitted } = useFormState({ control });
+  // `activityId` is empty while the user types a new activity's name.
+  const activityError = isSubmitted ? errors.activityId?.message : undefined;
   return (
     <>
       <TimerCard tracker={{ ...tracker, timer: { ...tracker.timer, startMs: startMs.value } }} />
@@ -54,12 +57,13 @@ function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
           onChange={startMs.onChange}
         />
       </RowGroup>
-      <SectionHeader title="Activity" />
-      <ActivityChips
-        activities={activities ?? [tracker.activity]}
-        value={activityId.value}
-        onChange={activityId.onChange}
-      />
+      <ChipSection title="Activity" error={activityError}>
+        <ActivityChips
+          activities={activities ?? [tracker.activity]}
+          value={activityId.value}
+          onChange={activityId.onChange}
+        />
+      </ChipSection>
       <FormTextField
         control={control}
         name="note"

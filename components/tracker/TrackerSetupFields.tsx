@@ -4,15 +4,15 @@ import { type Control, useController } from 'react-hook-form';
 import { ActivityChips } from '@/components/activities/ActivityChips';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
-import { FieldError } from '@/components/common/FieldError';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormTextField } from '@/components/form/FormTextField';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import type { TrackableProject, TrackerChoices } from '@/database/trackerChoices';
 import type { TrackerSetup } from '@/domain/liveTracker';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 import { BlockingRow } from './BlockingRow';
+import { ChipSection } from './ChipSection';
 import { DurationStepper } from './DurationStepper';
 
 const MODE_OPTIONS = [
@@ -22,6 +22,7 @@ const MODE_OPTIONS = [
 
 interface TrackerSetupFieldsProps extends TrackerChoices {
   control: Control<TrackerSetup>;
+  activityError: string | undefined;
 }
 
 /** Selects the first of `projects` if the form has no project yet. */
@@ -29,7 +30,9 @@ export function TrackerSetupFields({
   projects,
   activities,
   control,
+  activityError,
 }: TrackerSetupFieldsProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: projectId } = useController({ control, name: 'projectId' });
   const { field: activityId, fieldState: activityState } = useController({
@@ -63,22 +66,22 @@ export function TrackerSetupFields({
         value={mode.value}
         onChange={mode.onChange}
       />
-      <SectionHeader title="Project" />
-      <ChipRow>
-        {projects.map((project) => (
-          <Chip
-            key={project.id}
-            label={project.name}
-            projectColor={project.color}
-            isSelected={project.id === projectId.value}
-            onPress={() => selectProject(project)}
-          />
-        ))}
-      </ChipRow>
-      <SectionHeader title="Activity">
-        <FieldError message={activityState.error?.message} />
-      </SectionHeader>
-      <ActivityChips activities={activities} value={activityId.value} onChange={selectActivity} />
+      <ChipSection title="Project">
+        <ChipRow>
+          {projects.map((project) => (
+            <Chip
+              key={project.id}
+              label={project.name}
+              projectColor={project.color}
+              isSelected={project.id === projectId.value}
+              onPress={() => selectProject(project)}
+            />
+          ))}
+        </ChipRow>
+      </ChipSection>
+      <ChipSection title="Activity" error={activityError}>
+        <ActivityChips activities={activities} value={activityId.value} onChange={selectActivity} />
+      </ChipSection>
       {mode.value === 'timer' ? (
         <FormTextField
           control={control}
@@ -86,7 +89,9 @@ export function TrackerSetupFields({
           label="Note"
           placeholder="What are you working on?"
           maxLength={MAX_NOTE_LENGTH}
+          multiline={isLargeText}
           returnKeyType="done"
+          submitBehavior="blurAndSubmit"
         />
       ) : (
         <>

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FieldError } from '@/components/common/FieldError';
 import { Sheet } from '@/components/common/overlay/Sheet';
 import { QueryView } from '@/components/common/QueryView';
 import { NEW_PROJECT_ACTION } from '@/components/dashboard/newProjectAction';
@@ -15,12 +16,13 @@ import { loadTrackerChoices } from '@/database/trackerChoices';
 import { DEFAULT_PLANNED_MINUTES } from '@/domain/deepWork';
 import { type TrackerSetup, trackerSetupSchema } from '@/domain/liveTracker';
 import { useAction } from '@/hooks/useAction';
+import { useCloseConfirmation } from '@/hooks/useCloseConfirmation';
+import { useIsLargeText, useIsShortWindow } from '@/hooks/useLayout';
 import { useQuery } from '@/hooks/useQuery';
 import { startSession } from '@/services/deepWork';
 import { startTimer } from '@/services/timer';
 
 import { TrackerSetupFields } from './TrackerSetupFields';
-import { useCloseConfirmation } from './useCloseConfirmation';
 
 const DEFAULT_SETUP: TrackerSetup = {
   mode: 'timer',
@@ -33,6 +35,7 @@ const DEFAULT_SETUP: TrackerSetup = {
 
 interface SetupContentProps {
   control: Control<TrackerSetup>;
+  activityError: string | undefined;
   firstProjectId: string | null;
 }
 
@@ -42,13 +45,13 @@ interface TrackerSetupSheetProps {
 }
 
 /** A child of the sheet, so that its query runs only while the sheet is open. */
-function SetupContent({ control, firstProjectId }: SetupContentProps): ReactNode {
+function SetupContent({ firstProjectId, ...formProps }: SetupContentProps): ReactNode {
   const query = useQuery(loadTrackerChoices, firstProjectId);
   return (
-    <QueryView query={query} skeletonHeights={[44, 148, 66, 52]}>
+    <QueryView query={query} skeletonHeights={[80, 80, 124, 80]}>
       {(choices) =>
         choices.projects.length > 0 ? (
-          <TrackerSetupFields {...choices} control={control} />
+          <TrackerSetupFields {...choices} {...formProps} />
         ) : (
           <EmptyState
             icon="folder-open-outline"
@@ -72,6 +75,10 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
     defaultValues: { ...DEFAULT_SETUP, ...initialSetup },
   });
   const [mode, projectId, note] = useWatch({ control, name: ['mode', 'projectId', 'note'] });
+  const activityError = useFormState({ control }).errors.activityId?.message;
+  const isShortWindow = useIsShortWindow();
+  // In these layouts the activity field can be outside the viewport when Start is pressed.
+  const isErrorInFooter = useIsLargeText() || isShortWindow;
   const isTimer = mode === 'timer';
   const { isOpen, cancelSheet } = useCloseConfirmation(request, isTimer && note !== '');
 
@@ -86,13 +93,16 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
     (setup: TrackerSetup) => runStartFlow(() => startTracker(setup)),
   );
 
-  const startButton = (
-    <Button
-      label={isTimer ? 'Start timer' : 'Start Deep Work'}
-      icon={isTimer ? 'play' : 'flash'}
-      isBusy={!isTimer && startAction.isPending}
-      onPress={() => handleSubmit((setup) => startAction.run(setup))()}
-    />
+  const footer = (
+    <>
+      {isErrorInFooter && <FieldError message={activityError} />}
+      <Button
+        label={isTimer ? 'Start timer' : 'Start Deep Work'}
+        icon={isTimer ? 'play' : 'flash'}
+        isBusy={!isTimer && startAction.isPending}
+        onPress={() => handleSubmit((setup) => startAction.run(setup))()}
+      />
+    </>
   );
 
   return (
@@ -100,10 +110,14 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
       // A sheet is drawn above modal routes, so it is hidden while a route that it opened is shown.
       isOpen={isOpen && pathname === originPathname}
       title="Track time"
-      footer={projectId === '' ? undefined : startButton}
+      footer={projectId === '' ? undefined : footer}
       onClose={cancelSheet}
     >
-      <SetupContent control={control} firstProjectId={requestedProjectId ?? null} />
+      <SetupContent
+        control={control}
+        activityError={isErrorInFooter ? undefined : activityError}
+        firstProjectId={requestedProjectId ?? null}
+      />
     </Sheet>
   );
 }

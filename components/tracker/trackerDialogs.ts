@@ -4,6 +4,7 @@ import { getElapsedMs, splitIntoEntrySpans } from '@/domain/timer';
 import { formatShortDuration } from '@/utils/durationFormat';
 
 const DISCARD_ACTION = { choice: 'discard', label: 'Discard', variant: 'destructive' } as const;
+const SECONDARY_DISCARD_ACTION = { ...DISCARD_ACTION, variant: 'destructiveSecondary' } as const;
 
 export const DISCARD_TIMER_DIALOG: DialogOptions<'discard'> = {
   title: 'Discard this timer?',
@@ -13,9 +14,9 @@ export const DISCARD_TIMER_DIALOG: DialogOptions<'discard'> = {
 };
 
 export const FUTURE_START_DIALOG: DialogOptions<'edit' | 'discard'> = {
-  title: 'No time to save',
+  title: 'Nothing to save yet',
   message: 'Your device’s clock is set before the start of this timer.',
-  actions: [{ choice: 'edit', label: 'Edit the start' }, DISCARD_ACTION],
+  actions: [{ choice: 'edit', label: 'Edit the start' }, SECONDARY_DISCARD_ACTION],
 };
 
 function describeElapsedTime(tracker: LiveTimer, nowMs: number): string {
@@ -57,7 +58,7 @@ export function createLongTimerDialog(
     actions: [
       { choice: 'stopAt', label: 'Set the end time' },
       { choice: 'split', label: `Keep it all as ${entryCount} entries`, variant: 'secondary' },
-      DISCARD_ACTION,
+      SECONDARY_DISCARD_ACTION,
     ],
   };
 }
