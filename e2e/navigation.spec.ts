@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTrackerSheet, submitTimerSetup } from './support/trackerActions';
 
 test('a double tap on Add leaves its sheet open', async ({ app, page }) => {
   await app.open();
@@ -21,13 +22,11 @@ test('a tap on the backdrop closes a sheet that has opened', async ({ app, page 
   await expect(page.locator('[role="dialog"]')).toHaveCount(0);
 });
 
-test('a phone in landscape shows the four tabs above a live timer', async ({ app, page }) => {
+test('a phone in landscape shows every tab above a live timer', async ({ app, page }) => {
   await page.setViewportSize({ width: 852, height: 393 });
   await app.open('/?scenario=sample');
-  await app.pressButton('Add');
-  await app.pressButton(/^Start timer\./);
-  await app.pressButton(/^Start timer$/);
-  await page.getByRole('navigation').getByRole('button', { name: /^Stop/ }).waitFor();
+  await openTrackerSheet(app, 'Start timer');
+  await submitTimerSetup(app);
 
-  await expect(app.getControl('tab', 'Insights')).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl('tab', 'Settings')).toBeInViewport({ ratio: 1 });
 });

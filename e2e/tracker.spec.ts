@@ -1,12 +1,14 @@
 import { expect, test } from './support/fixtures';
-
-const MINUTE_MS = 60_000;
-const TIMER_BANNER_LABEL = /\d:\d\d:\d\d/;
+import {
+  MINUTE_MS,
+  openTrackerSheet,
+  scrollUntilUncovered,
+  TIMER_BANNER_LABEL,
+} from './support/trackerActions';
 
 test('a timer keeps counting across a reload and is saved to the time log', async ({ app }) => {
   await app.open('/time?scenario=sample');
-  await app.pressButton('Add');
-  await app.pressButton('Start timer');
+  await openTrackerSheet(app, 'Start timer');
   await app.selectOption('Trailmark');
   await app.selectOption('Design');
   await app.fillField('Note', 'Elevation profile');
@@ -25,8 +27,7 @@ test('a timer keeps counting across a reload and is saved to the time log', asyn
 
 test('a session with a pause and a reload logs its focused time once', async ({ app, page }) => {
   await app.open('/time?scenario=sample&blocker=granted');
-  await app.pressButton('Add');
-  await app.pressButton('Deep Work');
+  await openTrackerSheet(app, 'Deep Work');
   await app.selectOption('25 minutes');
   await app.pressButton('Start Deep Work');
   await expect(app.getText('Distractions blocked')).toBeVisible();
@@ -52,8 +53,7 @@ test('a session with a pause and a reload logs its focused time once', async ({ 
 
 test('the Deep Work set-up is kept while the distraction picker is open', async ({ app }) => {
   await app.open('/?scenario=sample');
-  await app.pressButton('Add');
-  await app.pressButton('Deep Work');
+  await openTrackerSheet(app, 'Deep Work');
   await app.selectOption('90 minutes');
 
   await app.pressButton(/No apps selected/);
@@ -66,8 +66,7 @@ test('the Deep Work set-up is kept while the distraction picker is open', async 
 test('Start and Stop need no scrolling with many activities', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open('/?scenario=extreme');
-  await app.pressButton('Add');
-  await app.pressButton('Deep Work');
+  await openTrackerSheet(app, 'Deep Work');
   await expect(app.getControl('button', 'Start Deep Work')).toBeInViewport({ ratio: 1 });
 
   await app.selectOption('Timer');
@@ -94,4 +93,28 @@ test('the timer sheet keeps a note through Keep editing and closes on Save', asy
   await app.openTab('Time');
 
   await expect(app.getControl('button', /^Footnote parser, Inkwell/)).toBeVisible();
+});
+
+test('at large text the phone banner omits the activity', async ({ app, page }) => {
+  await page.setViewportSize({ width: 393, height: 852 });
+  await app.open('/?scenario=sample&fontScale=2');
+
+  await app.pressButton('Start timer for Inkwell');
+
+  const banner = app.getControl('button', TIMER_BANNER_LABEL);
+  await expect(banner).toHaveText(/^Inkwell\$\d+\.\d\d so far/);
+});
+
+test('the activity error is visible in a scrolled sheet in landscape', async ({ app, page }) => {
+  await page.setViewportSize({ width: 852, height: 393 });
+  await app.open('/project');
+  await app.fillField('Name', 'Inkwell');
+  await app.pressButton('Save project');
+  await openTrackerSheet(app, 'Deep Work');
+  await scrollUntilUncovered(app.getControl('button', /No apps selected/));
+
+  await app.pressButton('Start Deep Work');
+
+  await expect(app.getText('Activity')).not.toBeInViewport();
+  await expect(app.getText('Choose an activity')).toBeInViewport({ ratio: 1 });
 });
