@@ -12,7 +12,7 @@ import {
   readEntries,
   readLiveTracker,
 } from '../trackerFixtures';
-import { fillField, pressButton } from '../userActions';
+import { fillField, pressButton, selectOption } from '../userActions';
 
 async function renderShieldedSession(url = '/') {
   const context = await renderWithSession({ url });
@@ -103,7 +103,8 @@ describe('the shield is cleared and the alert cancelled by', () => {
     await elapseMinutes(10);
     await pressButton('Minimise');
 
-    await pressButton('Archive project');
+    await selectOption('Archived');
+    await pressButton('Save project');
     await pressButton('Archive');
 
     await assertSessionEnded(context, ['09:10']);
