@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { SPACING } from '@/constants/theme';
@@ -7,9 +7,8 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import { ExplainedFigure } from './ExplainedFigure';
 import type { FigureKind } from './figureExplanations';
-
-/** The number of value characters that fit across a phone's card in equal columns. */
-const MAX_ALIGNED_LENGTH = 30;
+import { selectFigureLayout } from './figureLayout';
+import { useLayoutConstraints } from './useLayoutConstraints';
 
 export interface Figure {
   label: string;
@@ -18,35 +17,41 @@ export interface Figure {
   kind?: FigureKind;
 }
 
-/** Two or three figures between hairlines. Figures that do not fit move to the next line. */
+/** Figures between hairlines. When they do not fit in one row, all are listed vertically. */
 export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   const styles = useStyles();
-  const isAligned = figures.every(
-    ({ value }) => value.length * figures.length <= MAX_ALIGNED_LENGTH,
-  );
-  const columnStyle = isAligned
-    ? { minWidth: `${Math.floor(100 / figures.length)}%` as const }
-    : styles.flexibleCell;
+  const [constraints, handleLayout] = useLayoutConstraints();
+  const layout = selectFigureLayout(figures, constraints);
+  const hasColumns = layout === 'equalColumns' || layout === 'contentColumns';
+
+  function getCellStyle(index: number): ViewProps['style'] {
+    if (!hasColumns) return layout === 'lines' && styles.line;
+    if (index === figures.length - 1) return styles.column;
+    const widthStyle =
+      layout === 'equalColumns'
+        ? { minWidth: `${Math.floor(100 / figures.length)}%` as const }
+        : styles.flexibleColumn;
+    return [styles.column, styles.columnSpacing, widthStyle];
+  }
+
   return (
-    <View style={styles.clip}>
-      <View style={styles.row}>
+    <View onLayout={handleLayout} style={styles.clip}>
+      <View style={[styles.cells, hasColumns && styles.columns]}>
         {figures.map(({ label, value, kind }, index) => {
-          // The last cell has no minimum width, so a long figure before it can use its space.
-          const cellStyle = [styles.cell, index < figures.length - 1 && columnStyle];
           const texts = (
             <>
               <AppText variant="caption" color="textMuted">
                 {label}
               </AppText>
-              <AppText variant="heading">{value}</AppText>
+              <AppText variant={layout === 'lines' ? 'label' : 'heading'}>{value}</AppText>
             </>
           );
           return kind ? (
-            <ExplainedFigure key={label} kind={kind} value={value} style={cellStyle}>
+            <ExplainedFigure key={label} kind={kind} value={value} style={getCellStyle(index)}>
               {texts}
             </ExplainedFigure>
           ) : (
-            <View key={label} style={cellStyle}>
+            <View key={label} style={getCellStyle(index)}>
               {texts}
             </View>
           );
@@ -56,16 +61,23 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   );
 }
 
-// Every cell has a left border. The row is shifted left, which clips the first of each line.
+// Columns and lines wrap instead of clipping a text that is wider than its estimate.
 const useStyles = createThemedStyles(({ colors }) => ({
   clip: { overflow: 'hidden' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginLeft: -SPACING.md - 1 },
-  flexibleCell: { flexGrow: 1 },
-  cell: {
-    maxWidth: '100%',
+  cells: { rowGap: SPACING.sm },
+  // The negative margin moves the first column's border and padding outside the clipping view.
+  columns: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACING.md - 1 },
+  column: {
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderLeftColor: colors.divider,
+  },
+  columnSpacing: { paddingRight: SPACING.xs },
+  flexibleColumn: { flexGrow: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
   },
 }));

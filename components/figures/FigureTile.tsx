@@ -5,12 +5,13 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FittedText } from '@/components/common/FittedText';
 import { SPACING } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useLayout';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { ExplainedFigure } from './ExplainedFigure';
 import { FIGURE_EXPLANATIONS, type FigureKind } from './figureExplanations';
 
-/** The average width of a character of the value, in points. */
+/** The average width of a character of the value at the default text size, in points. */
 const CHARACTER_WIDTH = 16.5;
 /** Assumed before the first layout. */
 const INITIAL_TILE_WIDTH = 200;
@@ -35,7 +36,8 @@ export function FigureTile({ tile, maxValueLength }: FigureTileProps): ReactNode
   const { kind, value, caption, captionKind, isNegative = false } = tile;
   const [size, handleLayout] = useMeasuredSize();
   const valueWidth = (size?.width ?? INITIAL_TILE_WIDTH) - 2 * SPACING.lg;
-  const fontSizeFactor = valueWidth / (maxValueLength * CHARACTER_WIDTH);
+  const fontScale = useFontScale();
+  const fontSizeFactor = valueWidth / (maxValueLength * CHARACTER_WIDTH * fontScale);
   return (
     <ExplainedFigure
       kind={kind}

@@ -6,6 +6,7 @@ import { TextButton } from '@/components/common/TextButton';
 import { formatPeriod } from '@/components/period/periodLabels';
 import { SPACING } from '@/constants/theme';
 import type { Period } from '@/domain/dateRange';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 interface PeriodCaptionProps {
   caption: string;
@@ -15,10 +16,11 @@ interface PeriodCaptionProps {
 
 /** The caption above a headline figure, with the button that chooses its period. */
 export function PeriodCaption({ caption, period, onPeriodPress }: PeriodCaptionProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const periodLabel = formatPeriod(period);
   return (
-    <View style={styles.row}>
-      <AppText variant="caption" color="textMuted" style={styles.caption}>
+    <View style={[styles.row, isLargeText ? styles.wrappingRow : styles.overlappingRow]}>
+      <AppText variant="caption" color="textMuted">
         {caption}
       </AppText>
       <TextButton
@@ -32,16 +34,13 @@ export function PeriodCaption({ caption, period, onPeriodPress }: PeriodCaptionP
 }
 
 const styles = StyleSheet.create({
-  // The button's touch target overlaps the figure's row, so this row is stacked above it.
   row: {
-    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
-    marginVertical: -SPACING.md,
-    pointerEvents: 'box-none',
+    columnGap: SPACING.sm,
   },
-  // The padding cancels the row's margins when large text makes the caption its tallest child.
-  caption: { maxWidth: '45%', paddingVertical: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
+  // The button's touch target overlaps the figure's row, so this row is stacked above it.
+  overlappingRow: { zIndex: 1, marginVertical: -SPACING.md, pointerEvents: 'box-none' },
 });

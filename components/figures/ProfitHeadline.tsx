@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittedText } from '@/components/common/FittedText';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { calculateProfit, calculateRoiPercent } from '@/domain/profit';
 import type { Totals } from '@/domain/totals';
 
 import { ExplainedFigure } from './ExplainedFigure';
+import { HeadlineAmount } from './HeadlineAmount';
 import { RoiBadge } from './RoiBadge';
 
 interface ProfitHeadlineProps {
@@ -17,24 +17,13 @@ interface ProfitHeadlineProps {
 }
 
 /** The large profit figure with its ROI badge. */
-export function ProfitHeadline({ totals, isExact = false }: ProfitHeadlineProps): ReactNode {
-  const { formatMoney, formatShortMoney, formatPercent } = useFormatter();
-  const profitMinor = calculateProfit(totals);
+export function ProfitHeadline({ totals, isExact }: ProfitHeadlineProps): ReactNode {
+  const { formatPercent } = useFormatter();
   const roiPercent = calculateRoiPercent(totals);
-  const formatAmount = isExact ? formatMoney : formatShortMoney;
-  const profitText = formatAmount(profitMinor, { signed: true });
   return (
     <View style={styles.row}>
-      <ExplainedFigure kind="profit" value={profitText} style={styles.profit}>
-        <FittedText
-          variant="headline"
-          fullSizeLength={11}
-          color={profitMinor < 0 ? 'negative' : 'text'}
-        >
-          {profitText}
-        </FittedText>
-      </ExplainedFigure>
-      <ExplainedFigure kind="roi" value={formatPercent(roiPercent)}>
+      <HeadlineAmount kind="profit" amountMinor={calculateProfit(totals)} isExact={isExact} />
+      <ExplainedFigure kind="roi" value={formatPercent(roiPercent)} style={styles.badge}>
         <RoiBadge roiPercent={roiPercent} />
       </ExplainedFigure>
     </View>
@@ -43,5 +32,5 @@ export function ProfitHeadline({ totals, isExact = false }: ProfitHeadlineProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  profit: { maxWidth: '100%' },
+  badge: { paddingVertical: SPACING.xs },
 });
