@@ -12,6 +12,7 @@ import { useFormatter } from '@/contexts/LocaleContext';
 import { type ActivityUsage, listActivityUsage } from '@/database/activityUsage';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useQuery } from '@/hooks/useQuery';
+import { showToast } from '@/utils/feedback/toasts';
 
 import { ActivityNameSheet } from './ActivityNameSheet';
 import { ActivitySheet } from './ActivitySheet';
@@ -58,6 +59,11 @@ export function ActivitiesScreen(): ReactNode {
     actionSheet.open();
   }
 
+  function reportDuplicate(activityId: string): void {
+    const duplicate = query.data?.find(({ id, archived }) => id === activityId && !archived);
+    if (duplicate) showToast(`You already have “${duplicate.name}”`);
+  }
+
   function renderActivities(activities: ActivityUsage[]): ReactNode {
     if (activities.length === 0) {
       return (
@@ -90,7 +96,11 @@ export function ActivitiesScreen(): ReactNode {
       <QueryView query={query} skeletonHeights={[70, 70, 70]}>
         {renderActivities}
       </QueryView>
-      <ActivityNameSheet isOpen={createSheet.isOpen} onClose={createSheet.close} />
+      <ActivityNameSheet
+        isOpen={createSheet.isOpen}
+        onClose={createSheet.close}
+        onCreated={reportDuplicate}
+      />
       {selectedActivity && (
         <>
           <ActivitySheet

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
@@ -16,18 +16,40 @@ interface ActivityChipsProps {
   activities: Activity[];
   value: string;
   onChange: (activityId: string) => void;
+  /**
+   * Sets the value to '' while a new name is typed, so that a submit button beside the chips cannot
+   * submit the previous activity.
+   */
+  clearsWhileCreating?: boolean;
 }
 
 /** Chooses an activity or creates one inline. With no activities it suggests a few. */
-export function ActivityChips({ activities, value, onChange }: ActivityChipsProps): ReactNode {
+export function ActivityChips({
+  activities,
+  value,
+  onChange,
+  clearsWhileCreating = false,
+}: ActivityChipsProps): ReactNode {
   const nameForm = useActivityNameForm();
   const formDisclosure = useDisclosure();
+  const [previousValue, setPreviousValue] = useState(value);
   const choices = activities.filter(({ id, archived }) => !archived || id === value);
   const suggestedNames = choices.length === 0 ? SUGGESTED_NAMES : [];
+
+  function openForm(): void {
+    formDisclosure.open();
+    setPreviousValue(value);
+    if (clearsWhileCreating) onChange('');
+  }
 
   function closeForm(): void {
     formDisclosure.close();
     nameForm.reset();
+  }
+
+  function cancelForm(): void {
+    closeForm();
+    if (clearsWhileCreating) onChange(previousValue);
   }
 
   const createAction = useCreateActivity((activityId) => {
@@ -41,7 +63,7 @@ export function ActivityChips({ activities, value, onChange }: ActivityChipsProp
         form={nameForm}
         submitLabel="Add activity"
         onSubmit={createAction.run}
-        onCancel={closeForm}
+        onCancel={cancelForm}
       />
     );
   }
@@ -58,7 +80,7 @@ export function ActivityChips({ activities, value, onChange }: ActivityChipsProp
         icon="add"
         label="New"
         accessibilityLabel="New activity"
-        onPress={formDisclosure.open}
+        onPress={openForm}
       />
     </View>
   );

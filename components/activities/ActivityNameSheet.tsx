@@ -16,12 +16,15 @@ interface ActivityNameSheetProps {
   onClose: () => void;
   /** The activity to rename. Without one, the sheet creates an activity. */
   activity?: Activity;
+  /** Receives the id of the new activity, or of an existing one with the same name. */
+  onCreated?: (activityId: string) => void;
 }
 
 export function ActivityNameSheet({
   isOpen,
   onClose,
   activity,
+  onCreated,
 }: ActivityNameSheetProps): ReactNode {
   const services = useServices();
   const form = useActivityNameForm(activity?.name);
@@ -33,7 +36,10 @@ export function ActivityNameSheet({
   }
 
   const confirmation = useCloseConfirmation({ isOpen, close: closeSheet }, isDirty);
-  const createAction = useCreateActivity(closeSheet);
+  const createAction = useCreateActivity((activityId) => {
+    closeSheet();
+    onCreated?.(activityId);
+  });
   const renameAction = useAction(
     'Couldn’t save the activity',
     async (renamedActivity: Activity) => {

@@ -36,6 +36,22 @@ test.each(['compact', 'wide'] as const)('a %s window lists a new activity', asyn
   expect(screen.getByRole('button', { name: 'Research. Not used' })).toBeOnTheScreen();
 });
 
+test('adding an existing name says that the activity exists', async () => {
+  await renderApp({ url, records });
+
+  await createActivity('CODING');
+
+  expect(screen.getByText('You already have “Coding”')).toBeOnTheScreen();
+});
+
+test('adding a new name reports no duplicate', async () => {
+  await renderApp({ url, records });
+
+  await createActivity('Research');
+
+  expect(screen.queryByText(/^You already have/)).toBeNull();
+});
+
 test('a failed creation shows the toast and keeps the typed name', async () => {
   const { databaseDriver } = await renderApp({ url, records });
   databaseDriver.failWrites();
