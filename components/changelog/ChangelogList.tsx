@@ -18,6 +18,11 @@ import { ReleaseCard } from './ReleaseCard';
 import { TimelineItem } from './TimelineItem';
 import { useDeleteRelease } from './useDeleteRelease';
 
+const EMPTY_MESSAGES = {
+  active: 'Add a release when you ship, and see the time and cost that went into it.',
+  archived: 'Restore this project to add a release.',
+};
+
 interface ChangelogListProps {
   project: Project;
   /** Scrolls with the list. */
@@ -57,7 +62,7 @@ export function ChangelogList({ project, header }: ChangelogListProps): ReactNod
             <EmptyState
               icon="rocket-outline"
               title="No releases yet"
-              message="Add a release when you ship, and see the time and cost that went into it."
+              message={EMPTY_MESSAGES[project.status]}
             />
           )}
         </QueryView>

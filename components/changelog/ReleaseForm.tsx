@@ -95,7 +95,7 @@ export function ReleaseForm({
         control={control}
         name="version"
         label="Version"
-        placeholder="Optional, such as 1.2"
+        placeholder="Optional, like 1.2"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"

@@ -1,50 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ListRow } from '@/components/common/ListRow';
-import { ProjectMonogram } from '@/components/common/ProjectMonogram';
 import { QueryView } from '@/components/common/QueryView';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { TextButton } from '@/components/common/TextButton';
 import { RowGrid } from '@/components/list/RowGrid';
-import { useProjectActions } from '@/components/projects/useProjectActions';
 import { SPACING } from '@/constants/theme';
-import { useFormatter, useToday } from '@/contexts/LocaleContext';
+import { useToday } from '@/contexts/LocaleContext';
 import { type ArchivedProject, loadArchivedProjects } from '@/database/archivedProjects';
-import { calculateProfit } from '@/domain/profit';
 import { useQuery } from '@/hooks/useQuery';
 
-/** Prevents a line break between a minus sign and the currency symbol. */
-const WORD_JOINER = '\u2060';
-
-function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject): ReactNode {
-  const { formatMoney, formatTotalDuration } = useFormatter();
-  const { restoreProject } = useProjectActions();
-  const amountText = formatMoney(calculateProfit(allTimeTotals), { signed: true });
-  const profitText = amountText.replace('−', `−${WORD_JOINER}`);
-  return (
-    <View style={styles.row}>
-      <ProjectMonogram project={project} />
-      <View style={styles.project}>
-        <ListRow
-          label={project.name}
-          detail={`${formatTotalDuration(allTimeTotals.durationMs)} · Profit ${profitText}`}
-          trailing={null}
-          onPress={() => router.navigate(`/projects/${project.id}`)}
-        />
-      </View>
-      <TextButton
-        label="Restore"
-        accessibilityLabel={`Restore ${project.name}`}
-        onPress={() => restoreProject(project)}
-      />
-    </View>
-  );
-}
+import { ArchivedProjectRow } from './ArchivedProjectRow';
 
 function ArchivedProjectList({ items }: { items: ArchivedProject[] }): ReactNode {
   if (items.length === 0) {
@@ -75,7 +44,7 @@ export function ArchivedProjectsScreen(): ReactNode {
   const query = useQuery(loadArchivedProjects, useToday());
   return (
     <ScrollScreen header={<ScreenHeader title="Archived projects" hasBackButton />}>
-      <QueryView query={query} skeletonHeights={[70, 70]}>
+      <QueryView query={query} skeletonHeights={[118, 118]}>
         {(items) => <ArchivedProjectList items={items} />}
       </QueryView>
     </ScrollScreen>
@@ -84,6 +53,4 @@ export function ArchivedProjectsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
-  project: { flex: 1, marginLeft: -SPACING.xs, paddingVertical: SPACING.xs },
 });

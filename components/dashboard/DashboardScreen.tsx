@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SPACING } from '@/constants/theme';
 import { useToday } from '@/contexts/LocaleContext';
 import { type DashboardPeriod, loadDashboard } from '@/database/dashboard';
 import { useContentPadding, useLayoutSize } from '@/hooks/useLayout';
@@ -16,10 +17,21 @@ import { TabletHeader } from './TabletHeader';
 import { TotalHeadline } from './TotalHeadline';
 import { TotalTiles } from './TotalTiles';
 
+const TILE_HEIGHT = 102;
+const CARD_HEIGHT = 226;
+const TILE_PAIR = [TILE_HEIGHT, TILE_HEIGHT];
+const CARD_PAIR = [CARD_HEIGHT, CARD_HEIGHT];
+const SKELETON_HEIGHTS = {
+  compact: [TILE_HEIGHT, CARD_HEIGHT, CARD_HEIGHT],
+  medium: [TILE_PAIR, TILE_PAIR, CARD_PAIR, CARD_PAIR],
+  wide: [[...TILE_PAIR, ...TILE_PAIR], CARD_PAIR, CARD_PAIR],
+};
+
 export function DashboardScreen(): ReactNode {
   const today = useToday();
   const contentPadding = useContentPadding();
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
+  const isCompact = layoutSize === 'compact';
   const [period, setPeriod] = useState<DashboardPeriod>('thisMonth');
   const query = useQuery(loadDashboard, { period, today });
 
@@ -36,7 +48,7 @@ export function DashboardScreen(): ReactNode {
     return (
       <Screen header={header}>
         <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
-          <QueryView query={query} skeletonHeights={[110, 230, 230]}>
+          <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS[layoutSize]}>
             {() => <FirstLaunch />}
           </QueryView>
         </ScrollView>
@@ -65,5 +77,5 @@ export function DashboardScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: SPACING.sm },
 });

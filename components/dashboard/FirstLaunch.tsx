@@ -8,11 +8,12 @@ import { Icon } from '@/components/common/Icon';
 import { type MenuItem, MenuSheet } from '@/components/common/overlay/MenuSheet';
 import { TextButton } from '@/components/common/TextButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useFontScale } from '@/hooks/useLayout';
 
 import { FirstLaunchIllustration } from './FirstLaunchIllustration';
 import { NEW_PROJECT_ACTION } from './newProjectAction';
 
-/** In a shorter window the illustration would push the buttons behind the tab bar. */
+/** The window height, at the default text size, that the illustration and the buttons need. */
 const MIN_ILLUSTRATED_HEIGHT = 660;
 
 const IMPORT_ITEMS: MenuItem[] = [
@@ -34,10 +35,11 @@ const IMPORT_ITEMS: MenuItem[] = [
 export function FirstLaunch(): ReactNode {
   const importSheet = useDisclosure();
   const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <>
       <EmptyState
-        illustration={height >= MIN_ILLUSTRATED_HEIGHT && <FirstLaunchIllustration />}
+        illustration={height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <FirstLaunchIllustration />}
         title="Create your first project"
         message="Track the hours and money that go into it, and see what comes back."
         action={NEW_PROJECT_ACTION}
@@ -46,7 +48,7 @@ export function FirstLaunch(): ReactNode {
       </EmptyState>
       <View style={styles.privacy}>
         <Icon name="lock-closed-outline" size={14} color="textMuted" />
-        <AppText variant="caption" color="textMuted" style={styles.privacyText}>
+        <AppText variant="caption" color="textMuted" isCentered>
           No account. We collect no data.
         </AppText>
       </View>
@@ -61,6 +63,11 @@ export function FirstLaunch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  privacyText: { flexShrink: 1 },
+  privacy: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
 });

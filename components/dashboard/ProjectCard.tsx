@@ -18,7 +18,7 @@ import { useFormatter, useToday } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DashboardPeriod, ProjectOverview } from '@/database/dashboard';
 import { calculateCost, calculateProfit, calculateRoiPercent } from '@/domain/profit';
-import { useLayoutSize } from '@/hooks/useLayout';
+import { useIsLargeText, useLayoutSize } from '@/hooks/useLayout';
 import { getProjectColors } from '@/utils/projectColors';
 
 import { describeProgress, formatLatestRelease } from './projectCardLabels';
@@ -37,6 +37,7 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
   const today = useToday();
   const formatter = useFormatter();
   const sparklineWidth = SPARKLINE_WIDTHS[useLayoutSize()];
+  const hasMonogram = !useIsLargeText();
   const { solid: color } = getProjectColors(project.color, useTheme());
 
   const profitMinor = calculateProfit(totals);
@@ -66,13 +67,13 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
         style={styles.fill}
       >
         <Card style={styles.fill}>
-          <View style={styles.header}>
+          <View style={[styles.header, hasMonogram && styles.monogramInset]}>
             <AppText variant="heading" numberOfLines={2}>
               {project.name}
             </AppText>
             <View style={styles.release}>
               <Icon name="rocket-outline" size={13} color="textMuted" />
-              <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.texts}>
+              <AppText variant="caption" color="textMuted" style={styles.texts}>
                 {releaseText}
               </AppText>
             </View>
@@ -102,9 +103,11 @@ export function ProjectCard({ overview, period }: ProjectCardProps): ReactNode {
           {progress && <ProjectProgress progress={progress} color={color} />}
         </Card>
       </Touchable>
-      <View style={styles.monogram}>
-        <ProjectMonogram project={project} size={MIN_TOUCH_SIZE} />
-      </View>
+      {hasMonogram && (
+        <View style={styles.monogram}>
+          <ProjectMonogram project={project} size={MIN_TOUCH_SIZE} />
+        </View>
+      )}
       <View style={styles.quickStart}>
         <QuickStartButton project={project} />
       </View>
@@ -117,13 +120,19 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingLeft: MIN_TOUCH_SIZE + SPACING.md,
     paddingRight: MIN_TOUCH_SIZE + SPACING.sm,
   },
+  monogramInset: { paddingLeft: MIN_TOUCH_SIZE + SPACING.md },
   texts: { flex: 1 },
   release: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   trend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: -2 },
-  profit: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  profit: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   // These overlay the card's button, so that it contains only the text of its accessibility label
   // and no nested control.
   monogram: { position: 'absolute', top: SPACING.lg, left: SPACING.lg, pointerEvents: 'none' },

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextButton } from '@/components/common/TextButton';
 import { SPACING } from '@/constants/theme';
 import type { Dashboard, ProjectOverview } from '@/database/dashboard';
-import { useContentPadding, useLayoutSize } from '@/hooks/useLayout';
+import { useContentPadding, useIsLargeText, useLayoutSize } from '@/hooks/useLayout';
 import { splitIntoBatches } from '@/utils/collections';
 
 import { ArchivedProjectsLink } from './ArchivedProjectsLink';
@@ -27,6 +27,7 @@ export function ProjectCardList({ dashboard, header }: ProjectCardListProps): Re
   const { overviews, archivedCount, period } = dashboard;
   const contentPadding = useContentPadding();
   const layoutSize = useLayoutSize();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<ProjectOverview[]>>(null);
   useScrollToTop(listRef);
 
@@ -59,8 +60,12 @@ export function ProjectCardList({ dashboard, header }: ProjectCardListProps): Re
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <SectionHeader title="Projects">
-            {isWide ? projectCounts : <TextButton {...NEW_PROJECT_ACTION} isInline />}
+          <SectionHeader title="Projects" style={isLargeText && styles.wrappingRow}>
+            {isWide ? (
+              projectCounts
+            ) : (
+              <TextButton {...NEW_PROJECT_ACTION} isInline={!isLargeText} />
+            )}
           </SectionHeader>
         </View>
       }
@@ -68,7 +73,7 @@ export function ProjectCardList({ dashboard, header }: ProjectCardListProps): Re
         <EmptyState
           icon="archive-outline"
           title="All projects are archived"
-          message="They still count in your total. Start a new project, or restore one to keep tracking."
+          message="They still count in your totals. Start a new project, or restore one to keep tracking."
         />
       }
       ListFooterComponent={isWide ? null : <ArchivedProjectsLink archivedCount={archivedCount} />}
@@ -80,5 +85,6 @@ export function ProjectCardList({ dashboard, header }: ProjectCardListProps): Re
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
   counts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { ProgressTrack } from '@/components/common/ProgressTrack';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 import type { CardProgress } from './projectCardLabels';
 
@@ -16,15 +17,16 @@ interface ProjectProgressProps {
 
 export function ProjectProgress({ progress, color }: ProjectProgressProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fraction, label, statusColor } = progress;
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       <ProgressTrack
         fraction={fraction}
         fillColor={statusColor ? colors[statusColor] : color}
-        style={styles.track}
+        style={!isLargeText && styles.track}
       />
-      <AppText variant="caption" color={statusColor ?? 'textMuted'} style={styles.label}>
+      <AppText variant="caption" color={statusColor ?? 'textMuted'}>
         {label}
       </AppText>
     </View>
@@ -34,5 +36,5 @@ export function ProjectProgress({ progress, color }: ProjectProgressProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   track: { flex: 1 },
-  label: { maxWidth: '75%', textAlign: 'right' },
+  stack: { gap: SPACING.sm },
 });

@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useLayoutSize } from '@/hooks/useLayout';
+import { useFontScale, useLayoutSize } from '@/hooks/useLayout';
 
 import { NEW_PROJECT_ACTION } from './newProjectAction';
 import { PERIOD_OPTIONS, type PeriodSelectionProps } from './periodOptions';
 import { TodayCaption } from './TodayCaption';
+
+/** The width of the period control at the default text size. */
+const PERIOD_CONTROL_WIDTH = 324;
 
 interface TabletHeaderProps extends PeriodSelectionProps {
   hasControls: boolean;
@@ -22,6 +25,7 @@ export function TabletHeader({
 }: TabletHeaderProps): ReactNode {
   const styles = useStyles();
   const isWide = useLayoutSize() === 'wide';
+  const headerFontScale = Math.min(useFontScale(), MAX_HEADER_FONT_SCALE);
   return (
     <ScreenHeader title="Dashboard" subtitle={<TodayCaption />}>
       {hasControls && (
@@ -30,7 +34,7 @@ export function TabletHeader({
           options={PERIOD_OPTIONS}
           value={period}
           onChange={onPeriodChange}
-          style={styles.periods}
+          style={[styles.periods, { width: PERIOD_CONTROL_WIDTH * headerFontScale }]}
         />
       )}
       {hasControls && isWide && (
@@ -41,7 +45,7 @@ export function TabletHeader({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  periods: { width: 324, flexShrink: 1 },
+  periods: { flexShrink: 1 },
   newProject: {
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.round,

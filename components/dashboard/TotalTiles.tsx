@@ -5,7 +5,7 @@ import { FigureTileGrid } from '@/components/figures/FigureTileGrid';
 import { buildProfitTiles } from '@/components/figures/profitTiles';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { Totals } from '@/domain/totals';
-import { useLayoutSize } from '@/hooks/useLayout';
+import { useIsLargeText, useLayoutSize } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
 
 /** The total of all projects on tablets. */
@@ -13,6 +13,7 @@ export function TotalTiles({ totals }: { totals: Totals }): ReactNode {
   const formatter = useFormatter();
   const { defaultHourlyRateMinor: rateMinor } = useSettings();
   const isWide = useLayoutSize() === 'wide';
+  const isLargeText = useIsLargeText();
   const { profit, cashProfit, earnedPerHour } = buildProfitTiles(totals, rateMinor, formatter);
   const time: Tile = {
     kind: 'time',
@@ -22,7 +23,7 @@ export function TotalTiles({ totals }: { totals: Totals }): ReactNode {
   return (
     <FigureTileGrid
       tiles={[profit, cashProfit, time, earnedPerHour]}
-      maxColumnCount={isWide ? 4 : 2}
+      maxColumnCount={isWide && !isLargeText ? 4 : 2}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
+import { FittedText } from '@/components/common/FittedText';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { QuickStartButton } from '@/components/tracker/QuickStartButton';
 import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
@@ -20,14 +20,15 @@ export function ProjectHeader(): ReactNode {
   const subtitle = (
     <View style={styles.subtitle}>
       <ColorDot color={project.color} />
-      <AppText
+      <FittedText
         variant="caption"
+        fullSizeLength={16}
         color="textMuted"
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.rate}
       >
         {`${formatShortMoney(rateMinor)} an hour`}
-      </AppText>
+      </FittedText>
     </View>
   );
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { useProjectActions } from '@/components/projects/useProjectActions';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useProjectDetail } from '@/contexts/ProjectDetailContext';
+import { useIsLargeText } from '@/hooks/useLayout';
 
 import { ProjectSummary } from './ProjectSummary';
 import { ProjectTabBar } from './ProjectTabBar';
@@ -21,6 +22,7 @@ interface ProjectListHeaderProps {
 export function ProjectListHeader({ title, children }: ProjectListHeaderProps): ReactNode {
   const { project } = useProjectDetail();
   const { restoreProject } = useProjectActions();
+  const isLargeText = useIsLargeText();
   const isArchived = project.status === 'archived';
   return (
     <>
@@ -35,25 +37,35 @@ export function ProjectListHeader({ title, children }: ProjectListHeaderProps): 
       <ProjectSummary />
       <View>
         <ProjectTabBar />
-        <SectionHeader title={title} style={styles.heading}>
+        <View style={[styles.toolbar, isLargeText ? styles.wrappingToolbar : styles.inlineToolbar]}>
+          <AppText
+            role="heading"
+            variant="label"
+            weight="medium"
+            color="textMuted"
+            style={styles.title}
+          >
+            {title}
+          </AppText>
           {!isArchived && <View style={styles.buttons}>{children}</View>}
-        </SectionHeader>
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  toolbar: {
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: SPACING.xs,
-    marginBottom: -SPACING.md,
-  },
-  buttons: {
-    maxWidth: '70%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
+  // The buttons' touch targets extend into the gap above the list.
+  inlineToolbar: { marginTop: SPACING.xs, marginBottom: -SPACING.md },
+  wrappingToolbar: { flexWrap: 'wrap', marginTop: SPACING.md },
+  title: { flexShrink: 1 },
+  buttons: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });

@@ -5,7 +5,13 @@ import Animated, { StretchInX } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
+import {
+  MAX_HEADER_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TRANSITION_MS,
+} from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { playHaptic } from '@/utils/feedback/haptics';
@@ -35,8 +41,7 @@ function ProjectTab({ name }: { name: string }): ReactNode {
       <AppText
         weight="semibold"
         color={isSelected ? 'accent' : 'textMuted'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {name}
       </AppText>
@@ -66,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
   },
   tab: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  phoneTab: { flex: 1 },
+  phoneTab: { flexGrow: 1 },
   tabletTab: { paddingHorizontal: SPACING.xl },
   underline: {
     position: 'absolute',

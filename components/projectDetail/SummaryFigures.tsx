@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { selectFigureLayout } from '@/components/figures/figureLayout';
 import { type Figure, FigureRow } from '@/components/figures/FigureRow';
+import { useLayoutConstraints } from '@/components/figures/useLayoutConstraints';
+import { SPACING } from '@/constants/theme';
 import { type Formatter, useFormatter } from '@/contexts/LocaleContext';
 import { calculateCashProfit, calculateEarnedPerHour } from '@/domain/profit';
 import type { Totals } from '@/domain/totals';
 import { NO_VALUE } from '@/utils/numberFormat';
-
-/** The window width, in points, that three columns need for each character of their values. */
-const WIDTH_PER_CHARACTER = 39;
-/** A tablet's summary gives the figures about as much space as a phone window of this width. */
-const MAX_EFFECTIVE_WIDTH = 470;
 
 /** Each row has two sums, then a derived figure. */
 function buildThreeColumnRows(
@@ -39,14 +37,22 @@ function convertToTwoColumns(rows: Figure[][]): Figure[][] {
   return [...rows.map((row) => row.slice(0, 2)), rows.flatMap((row) => row.slice(2))];
 }
 
-/** Exact figures in three columns, or in two when a value is too long for three. */
+/** Exact figures in three columns, or in two or one when a value is too long. */
 export function SummaryFigures({ totals }: { totals: Totals }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const rows = buildThreeColumnRows(totals, useFormatter());
-  const maxValueLength = Math.max(...rows.flat().map(({ value }) => value.length));
-  const requiredWidth = maxValueLength * WIDTH_PER_CHARACTER * fontScale;
-  const fitsThreeColumns = requiredWidth <= Math.min(width, MAX_EFFECTIVE_WIDTH);
-  return (fitsThreeColumns ? rows : convertToTwoColumns(rows)).map((figures, rowIndex) => (
-    <FigureRow key={rowIndex} figures={figures} />
-  ));
+  const [constraints, handleLayout] = useLayoutConstraints();
+  const threeColumnRows = buildThreeColumnRows(totals, useFormatter());
+  const alignedRows = [threeColumnRows, convertToTwoColumns(threeColumnRows)].find((rows) =>
+    rows.every((figures) => selectFigureLayout(figures, constraints) === 'equalColumns'),
+  );
+  return (
+    <View onLayout={handleLayout} style={styles.rows}>
+      {(alignedRows ?? [threeColumnRows.flat()]).map((figures, rowIndex) => (
+        <FigureRow key={rowIndex} figures={figures} />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md },
+});

@@ -49,6 +49,12 @@ describe('changelog', () => {
     expect(screen.getByRole('button', { name: /^14 Dec 2026, First release/ })).toBeOnTheScreen();
   });
 
+  test('of an archived project says to restore it before adding a release', async () => {
+    await renderChangelog({ projects: [{ ...project, status: 'archived' }], releases: [] });
+
+    expect(screen.getByText('Restore this project to add a release.')).toBeOnTheScreen();
+  });
+
   test('shows an edit after it is saved', async () => {
     await renderChangelog();
 
