@@ -7,6 +7,8 @@ import { useAction } from '@/hooks/useAction';
 import { useBackupExport } from '@/hooks/useBackupExport';
 import type { RestorePlan } from '@/services/prepareRestore';
 
+import { TrackerDiscardNotice } from './TrackerDiscardNotice';
+
 interface RestoreButtonsProps extends Pick<RestorePlan, 'currentData'> {
   onRestore: () => Promise<void>;
 }
@@ -21,6 +23,7 @@ export function RestoreButtons({ currentData, onRestore }: RestoreButtonsProps):
       title: 'Replace all data?',
       message:
         'Everything on this device is replaced by the backup, not merged with it. This can’t be undone.',
+      details: currentData?.trackerKind && <TrackerDiscardNotice kind={currentData.trackerKind} />,
       actions: [{ choice: 'replace', label: 'Replace and restore', variant: 'destructive' }],
     });
     if (choice === 'replace') await onRestore();

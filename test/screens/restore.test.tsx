@@ -102,6 +102,18 @@ test('the preview says that a live session is discarded', async () => {
   expect(screen.getByText(/^Your Deep Work session will be discarded/)).toBeOnTheScreen();
 });
 
+test('the confirmation says that a live session is discarded', async () => {
+  await openPreview(buildDeepWorkOptions());
+
+  await pressButton('Replace all data');
+
+  const notices = screen.getAllByText(/^Your Deep Work session will be discarded/, {
+    includeHiddenElements: true,
+  });
+  // The other notice is in the preview behind the dialog.
+  expect(notices).toHaveLength(2);
+});
+
 test('the preview offers to export the current data first', async () => {
   const { fileTransfer } = await openPreview();
 
