@@ -5,7 +5,7 @@ import { createRateInputSchema } from './money';
 import { type Project, projectSchema } from './project';
 import { type Settings, settingsSchema } from './settings';
 
-/** The fields of a project that its form edits. */
+/** The fields of a project that `saveProject` writes. A status change has its own services. */
 export type ProjectDetails = Pick<
   Project,
   'name' | 'color' | 'hourlyRateMinor' | 'monthlyBudgetMinutes'
@@ -16,12 +16,14 @@ export interface ProjectFormValues {
   color: string;
   hourlyRate: string;
   monthlyBudgetHours: string;
+  status: Project['status'];
   defaultHourlyRate: string;
   currency: string;
 }
 
 export interface ProjectFormOutput {
   details: ProjectDetails;
+  status: Project['status'];
   /** Only the first project's form shows these. */
   settings: Pick<Settings, 'defaultHourlyRateMinor' | 'currency'>;
 }
@@ -41,17 +43,22 @@ export function createProjectFormSchema(
           hundredths === null ? null : Math.round(hundredths * MINUTES_PER_HUNDREDTH_HOUR),
         )
         .pipe(projectSchema.shape.monthlyBudgetMinutes),
+      status: projectSchema.shape.status,
       defaultHourlyRate: createRateInputSchema(decimalSeparator),
       currency: settingsSchema.shape.currency,
     })
-    .transform(({ name, color, hourlyRate, monthlyBudgetHours, defaultHourlyRate, currency }) => ({
+    .transform((values) => ({
       details: {
-        name,
-        color,
-        hourlyRateMinor: hourlyRate,
-        monthlyBudgetMinutes: monthlyBudgetHours,
+        name: values.name,
+        color: values.color,
+        hourlyRateMinor: values.hourlyRate,
+        monthlyBudgetMinutes: values.monthlyBudgetHours,
       },
-      settings: { defaultHourlyRateMinor: defaultHourlyRate ?? 0, currency },
+      status: values.status,
+      settings: {
+        defaultHourlyRateMinor: values.defaultHourlyRate ?? 0,
+        currency: values.currency,
+      },
     }));
 }
 
@@ -62,7 +69,13 @@ export function formatDefaultRateInput(settings: Settings, decimalSeparator: str
 }
 
 export function createProjectFormValues(
-  { name, color, hourlyRateMinor, monthlyBudgetMinutes }: ProjectDetails,
+  {
+    name,
+    color,
+    hourlyRateMinor,
+    monthlyBudgetMinutes,
+    status,
+  }: ProjectDetails & Pick<Project, 'status'>,
   settings: Settings,
   decimalSeparator: string,
 ): ProjectFormValues {
@@ -76,6 +89,7 @@ export function createProjectFormValues(
       monthlyBudgetMinutes === null
         ? ''
         : formatInput(monthlyBudgetMinutes / MINUTES_PER_HUNDREDTH_HOUR),
+    status,
     defaultHourlyRate: formatDefaultRateInput(settings, decimalSeparator),
     currency: settings.currency,
   };

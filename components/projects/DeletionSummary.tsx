@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '@/components/common/ListRow';
+import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { RowGroup } from '@/components/common/RowGroup';
+import { FigureRow } from '@/components/figures/FigureRow';
 import { useFormatter } from '@/contexts/LocaleContext';
 import type { ProjectUsage } from '@/database/projectUsage';
 
 /** Lists what a project's deletion removes and what it moves to other projects. */
 export function DeletionSummary({ usage }: { usage: ProjectUsage }): ReactNode {
   const { formatCount, formatMoney, formatNumber, formatTotalDuration } = useFormatter();
-  const rows = [
+  const figures = [
     {
       quantity: usage.entryCount,
       label: formatCount(usage.entryCount, 'time entry', 'time entries'),
@@ -26,12 +26,10 @@ export function DeletionSummary({ usage }: { usage: ProjectUsage }): ReactNode {
 
   return (
     <>
-      {rows.length > 0 && (
-        <RowGroup>
-          {rows.map(({ label, value }) => (
-            <ListRow key={label} label={label} value={value} />
-          ))}
-        </RowGroup>
+      {figures.length > 0 && (
+        <Card>
+          <FigureRow figures={figures} />
+        </Card>
       )}
       {usage.sharedExpenseMinor > 0 && (
         <Notice

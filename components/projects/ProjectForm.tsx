@@ -1,26 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ProjectMonogram } from '@/components/common/ProjectMonogram';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { TextButton } from '@/components/common/TextButton';
 import { FormLayout } from '@/components/form/FormLayout';
 import { FormTextField } from '@/components/form/FormTextField';
 import { RateField } from '@/components/form/RateField';
-import { APPLY_RATE_LABEL } from '@/components/settings/usePastEntriesOffer';
 import { SPACING } from '@/constants/theme';
 import { useDeviceLocale } from '@/contexts/LocaleContext';
 import { type Project, selectProjectColor } from '@/domain/project';
 import { createProjectFormSchema, createProjectFormValues } from '@/domain/projectForm';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { useSettings } from '@/hooks/useSettings';
 import { createNumberFormatter } from '@/utils/numberFormat';
 
+import { ApplyRateButton } from './ApplyRateButton';
 import { ColorPicker } from './ColorPicker';
 import { FirstProjectFields } from './FirstProjectFields';
-import { ProjectStatusRows } from './ProjectStatusRows';
+import { ProjectStatusFields } from './ProjectStatusFields';
 import { useSaveProject } from './useSaveProject';
 
 interface ProjectFormProps {
@@ -33,18 +33,20 @@ interface ProjectFormProps {
 export function ProjectForm({ title, project, allProjects }: ProjectFormProps): ReactNode {
   const { decimalSeparator, languageTag } = useDeviceLocale();
   const settings = useSettings();
+  const isLargeText = useIsLargeText();
   const saveAction = useSaveProject(project);
   const [isFirstProject] = useState(allProjects.length === 0);
 
-  const details = project ?? {
+  const initialProject = project ?? {
     name: '',
     color: selectProjectColor(allProjects.map(({ color }) => color)),
     hourlyRateMinor: null,
     monthlyBudgetMinutes: null,
+    status: 'active' as const,
   };
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, resetField, setFocus } = useForm({
     resolver: zodResolver(createProjectFormSchema(decimalSeparator)),
-    defaultValues: createProjectFormValues(details, settings, decimalSeparator),
+    defaultValues: createProjectFormValues(initialProject, settings, decimalSeparator),
   });
   const { isDirty } = useFormState({ control });
   const { field: colorField } = useController({ control, name: 'color' });
@@ -53,6 +55,10 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
     name: ['name', 'currency', 'defaultHourlyRate'],
   });
   const { currencySymbol } = createNumberFormatter(languageTag, currency);
+
+  // "Archive instead" in the deletion dialog changes the stored status while the form is open.
+  const storedStatus = initialProject.status;
+  useEffect(() => resetField('status', { defaultValue: storedStatus }), [resetField, storedStatus]);
 
   function submitForm({ appliesRate = false } = {}): void {
     void handleSubmit((output) =>
@@ -67,16 +73,18 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
       footer={<Button label="Save project" onPress={submitForm} />}
     >
       <View style={styles.nameRow}>
-        <ProjectMonogram
-          project={{ name: name.trim() || 'Aa', color: colorField.value }}
-          size={68}
-        />
+        {!isLargeText && (
+          <ProjectMonogram
+            project={{ name: name.trim() || 'Aa', color: colorField.value }}
+            size={68}
+          />
+        )}
         <View style={styles.nameField}>
           <FormTextField
             control={control}
             name="name"
             label="Name"
-            placeholder="What are you building?"
+            placeholder="Your app or idea"
             autoFocus={!project}
             autoCapitalize="words"
             returnKeyType="next"
@@ -99,29 +107,29 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
         name="hourlyRate"
         label="Hourly rate"
         prefix={currencySymbol}
-        placeholder={`${defaultRateText || '0'} (your default)`}
+        placeholder={defaultRateText || '0'}
+        hint="Leave blank to use your default rate."
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('monthlyBudgetHours')}
       />
       {project && (
-        <TextButton
-          label={APPLY_RATE_LABEL}
-          icon="sync-outline"
-          onPress={() => submitForm({ appliesRate: true })}
-          style={styles.applyRate}
+        <ApplyRateButton
+          project={project}
+          isFormDirty={isDirty}
+          onSaveAndApply={() => submitForm({ appliesRate: true })}
         />
       )}
       <FormTextField
         control={control}
         name="monthlyBudgetHours"
-        label="Time budget"
-        placeholder="No budget"
-        suffix="hours a month"
+        label="Monthly time budget"
+        placeholder="None"
+        suffix="hours"
         keyboardType="decimal-pad"
         returnKeyType="done"
       />
-      {project && <ProjectStatusRows project={project} />}
+      {project && <ProjectStatusFields control={control} project={project} />}
     </FormLayout>
   );
 }
@@ -129,9 +137,4 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
 const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', gap: SPACING.md },
   nameField: { flex: 1 },
-  applyRate: {
-    alignSelf: 'flex-start',
-    marginVertical: -SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
 });

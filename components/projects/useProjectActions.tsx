@@ -8,14 +8,16 @@ import { getProjectUsage, type ProjectUsage } from '@/database/projectUsage';
 import type { Project } from '@/domain/project';
 import { useAction } from '@/hooks/useAction';
 import { deleteProject } from '@/services/deleteProject';
-import { archiveProject, restoreProject } from '@/services/projects';
 import { dismissToasts, showToast } from '@/utils/feedback/toasts';
 
+import { changeProjectStatus } from './changeProjectStatus';
 import { DeletionSummary } from './DeletionSummary';
 
 const TRACKER_NAMES = { timer: 'running timer', deepWork: 'Deep Work session' };
 
 interface ProjectActions {
+  /** Shows the archive dialog and stops the project's tracker. Resolves to false if cancelled. */
+  prepareArchiving: (project: Project) => Promise<boolean>;
   archiveProject: (project: Project) => Promise<void>;
   restoreProject: (project: Project) => Promise<void>;
   deleteProject: (project: Project) => Promise<void>;
@@ -44,7 +46,7 @@ export function useProjectActions(onDeleted?: () => void): ProjectActions {
   const getTrackerName = (project: Project): string | null =>
     tracker?.project.id === project.id ? TRACKER_NAMES[tracker.kind] : null;
 
-  const archiveAction = useAction('Couldn’t archive the project', async (project: Project) => {
+  async function prepareArchiving(project: Project): Promise<boolean> {
     const usage = await loadUsage(project);
     const trackerName = getTrackerName(project);
     const choice = await showDialog({
@@ -61,16 +63,18 @@ export function useProjectActions(onDeleted?: () => void): ProjectActions {
       ),
       actions: [{ choice: 'archive', label: 'Archive' }],
     });
-    if (choice === null) return;
-    if (trackerName && !(await stopTracker())) return;
-    await archiveProject(services, project.id);
-    showToast('Project archived');
+    if (choice === null) return false;
+    return trackerName === null || stopTracker();
+  }
+
+  const archiveAction = useAction('Couldn’t archive the project', async (project: Project) => {
+    if (await prepareArchiving(project))
+      await changeProjectStatus(services, project.id, 'archived');
   });
 
-  const restoreAction = useAction('Couldn’t restore the project', async (project: Project) => {
-    await restoreProject(services, project.id);
-    showToast('Project restored');
-  });
+  const restoreAction = useAction('Couldn’t restore the project', (project: Project) =>
+    changeProjectStatus(services, project.id, 'active'),
+  );
 
   const deleteAction = useAction('Couldn’t delete the project', async (project: Project) => {
     const usage = await loadUsage(project);
@@ -106,6 +110,7 @@ export function useProjectActions(onDeleted?: () => void): ProjectActions {
   });
 
   return {
+    prepareArchiving,
     archiveProject: archiveAction.run,
     restoreProject: restoreAction.run,
     deleteProject: deleteAction.run,

@@ -10,27 +10,36 @@ import { type Action, useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { saveProject } from '@/services/projects';
 
+import { changeProjectStatus } from './changeProjectStatus';
+import { useProjectActions } from './useProjectActions';
+
 interface SaveOptions {
   includesSettings: boolean;
   /** Offers the rate to past entries even when it has not changed. */
   appliesRate: boolean;
 }
 
-/** Returns the action that saves the project form, closes it and offers a changed rate to past entries. */
+/** Returns the action that saves and closes the form, then offers a new rate to past entries. */
 export function useSaveProject(
   storedProject: Project | undefined,
 ): Action<[ProjectFormOutput, SaveOptions]> {
   const services = useServices();
   const settings = useSettings();
   const { closeForm } = useFormHost();
+  const { prepareArchiving } = useProjectActions();
   const pastEntriesOffer = usePastEntriesOffer();
   const [projectId] = useState(() => storedProject?.id ?? createUuid());
 
   return useAction(
     'Couldn’t save the project',
     async (output: ProjectFormOutput, options: SaveOptions) => {
+      const hasNewStatus = storedProject !== undefined && storedProject.status !== output.status;
+      const isArchiving = hasNewStatus && output.status === 'archived';
+      if (isArchiving && !(await prepareArchiving({ ...storedProject, ...output.details }))) return;
+
       if (options.includesSettings) await services.settingsStore.updateSettings(output.settings);
       const project = await saveProject(services, projectId, output.details);
+      if (hasNewStatus) await changeProjectStatus(services, projectId, output.status);
       closeForm();
 
       const rateMinor = getEffectiveRate(project, settings);

@@ -1,5 +1,5 @@
-import { ListRow } from '@/components/common/ListRow';
-import { RowGroup } from '@/components/common/RowGroup';
+import { Card } from '@/components/common/Card';
+import { FigureRow } from '@/components/figures/FigureRow';
 import { useDialog } from '@/contexts/DialogContext';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -10,14 +10,14 @@ import { showToast } from '@/utils/feedback/toasts';
 
 export const APPLY_RATE_LABEL = 'Apply new rate to past entries';
 
-/** `request` is the user's own tap, which gets an answer even when no entry would change. */
+/** `request` is an explicit button press, which shows a toast when no entry would change. */
 type OfferTrigger = 'rateChange' | 'request';
 
 /** Returns the action that previews a rate's effect on past entries and applies it on request. */
 export function usePastEntriesOffer(): Action<[change: RateChange, trigger: OfferTrigger]> {
   const services = useServices();
   const showDialog = useDialog();
-  const { formatCount, formatMoney, formatNumber, formatShortMoney } = useFormatter();
+  const { formatCount, formatMoney, formatShortMoney } = useFormatter();
 
   return useAction(
     'Couldn’t update past entries',
@@ -27,23 +27,27 @@ export function usePastEntriesOffer(): Action<[change: RateChange, trigger: Offe
         if (trigger === 'request') showToast('No past entry needs this rate');
         return;
       }
+      const entryCountText = formatCount(preview.entryCount, 'entry', 'entries');
       const scopeText = change.projectId ? '' : ' Projects with their own rate are left alone.';
       const choice = await showDialog({
         title: `${APPLY_RATE_LABEL}?`,
-        message: `They would cost ${formatShortMoney(change.rateMinor)} an hour.${scopeText} This can’t be undone.`,
+        message: `${entryCountText} would cost ${formatShortMoney(change.rateMinor)} an hour.${scopeText} This can’t be undone.`,
         details: (
-          <RowGroup>
-            <ListRow label="Entries" value={formatNumber(preview.entryCount)} />
-            <ListRow label="Time cost before" value={formatMoney(preview.previousCostMinor)} />
-            <ListRow label="Time cost after" value={formatMoney(preview.newCostMinor)} />
-          </RowGroup>
+          <Card>
+            <FigureRow
+              figures={[
+                { label: 'Time cost before', value: formatMoney(preview.previousCostMinor) },
+                { label: 'Time cost after', value: formatMoney(preview.newCostMinor) },
+              ]}
+            />
+          </Card>
         ),
         actions: [{ choice: 'apply', label: 'Apply new rate' }],
         cancelLabel: 'Keep past entries',
       });
       if (choice === null) return;
       await applyRateToPastEntries(services, change);
-      showToast(`${formatCount(preview.entryCount, 'entry', 'entries')} updated`);
+      showToast(`${entryCountText} updated`);
     },
   );
 }

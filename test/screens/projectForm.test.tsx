@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { HOUR_MS } from '@/constants/time';
+import { findLiveTracker } from '@/database/liveTracker';
 import { listProjects } from '@/database/projects';
 import { findTimeEntry } from '@/database/timeEntries';
 
@@ -11,6 +13,7 @@ import {
   buildTimeEntry,
   buildTransaction,
 } from '../builders';
+import { advanceClock } from '../clock';
 import { renderApp } from '../renderApp';
 import { fillField, flushUpdates, pressButton, selectOption } from '../userActions';
 
@@ -38,7 +41,7 @@ describe('a new project', () => {
     await fillField('Name', ' Pingbird ');
     await selectOption('Teal');
     await fillField('Hourly rate', '62,50');
-    await fillField('Time budget', '10');
+    await fillField('Monthly time budget', '10');
     await pressButton('Save project');
 
     expect(await database.read(listProjects)).toMatchObject([
@@ -74,7 +77,7 @@ describe('a new project', () => {
 
     await fillField('Default hourly rate', '50');
 
-    expect(screen.getByLabelText('Hourly rate')).toHaveProp('placeholder', '50 (your default)');
+    expect(screen.getByLabelText('Hourly rate')).toHaveProp('placeholder', '50');
   });
 
   test('requires a name', async () => {
@@ -128,11 +131,11 @@ describe('a changed rate', () => {
     return context;
   }
 
-  test('offers the total before and after', async () => {
+  test('is previewed with the entry count and the total before and after', async () => {
     await saveNewRate();
 
     expect(screen.getByLabelText('Apply new rate to past entries?')).toHaveTextContent(
-      /Entries1Time cost before\$50\.00Time cost after\$80\.00/,
+      /1 entry would cost \$80 an hour\..*Time cost before\$50\.00Time cost after\$80\.00/,
     );
   });
 
@@ -144,6 +147,102 @@ describe('a changed rate', () => {
     expect(await database.read((reader) => findTimeEntry(reader, entry.id))).toMatchObject({
       rateSnapshotMinor: 8000,
     });
+  });
+});
+
+describe('the button that applies the rate to past entries', () => {
+  test('keeps an unchanged form open', async () => {
+    await renderEditForm({ projects: [{ ...project, hourlyRateMinor: 8000 }] });
+
+    await pressButton('Apply new rate to past entries');
+    await pressButton('Keep past entries');
+
+    expect(screen.getByLabelText('Hourly rate')).toHaveDisplayValue('80');
+  });
+
+  test('saves a changed form, as its label says', async () => {
+    const { database } = await renderEditForm({ projects: [project] });
+    await fillField('Hourly rate', '90');
+
+    await pressButton('Save and apply rate to past entries');
+    await pressButton('Keep past entries');
+
+    expect(await database.read(listProjects)).toMatchObject([{ hourlyRateMinor: 9000 }]);
+  });
+});
+
+describe('the status field', () => {
+  async function submitArchivedStatus() {
+    await selectOption('Archived');
+    await pressButton('Save project');
+  }
+
+  test('marks the form as changed', async () => {
+    await renderEditForm();
+    await selectOption('Archived');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('archives the project and saves the other fields after confirmation', async () => {
+    const { database } = await renderEditForm({ projects: [project] });
+    await fillField('Name', 'Quill');
+
+    await submitArchivedStatus();
+    await pressButton('Archive');
+
+    expect(await database.read(listProjects)).toMatchObject([
+      { name: 'Quill', status: 'archived' },
+    ]);
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  test('saves nothing and keeps the form open when the dialog is cancelled', async () => {
+    const { database } = await renderEditForm({ projects: [project] });
+    await fillField('Name', 'Quill');
+
+    await submitArchivedStatus();
+    await pressButton('Cancel');
+
+    expect(await database.read(listProjects)).toEqual([project]);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Quill');
+  });
+
+  test('stops the project’s timer before archiving', async () => {
+    const { database } = await renderApp({
+      url: `/projects/${project.id}`,
+      records: { projects: [project], activities: [activity], timeEntries: [entry] },
+    });
+    await pressButton('Start timer for Inkwell');
+    expect(await database.read(findLiveTracker)).not.toBeNull();
+    advanceClock(HOUR_MS);
+    await pressButton('Project menu');
+    await pressButton('Edit project');
+
+    await submitArchivedStatus();
+    await pressButton('Archive');
+
+    expect(await database.read(findLiveTracker)).toBeNull();
+    expect(await database.read(listProjects)).toMatchObject([{ status: 'archived' }]);
+  });
+
+  test('warns that archiving re-splits recurring expenses', async () => {
+    await renderEditForm({ recurringRules: [buildRecurringRule([project, otherProject])] });
+
+    await submitArchivedStatus();
+
+    expect(screen.getByText(/Shared ones are split between the other projects/)).toBeOnTheScreen();
+  });
+
+  test('restores an archived project on save', async () => {
+    const { database } = await renderEditForm({ projects: [{ ...project, status: 'archived' }] });
+
+    await selectOption('Active');
+    await pressButton('Save project');
+
+    expect(await database.read(listProjects)).toMatchObject([{ status: 'active' }]);
   });
 });
 
@@ -181,14 +280,16 @@ describe('the deletion dialog', () => {
       { status: 'active' },
     ]);
   });
-});
 
-test('the archive dialog says that recurring expenses are re-split', async () => {
-  await renderEditForm({ recurringRules: [buildRecurringRule([project, otherProject])] });
+  test('updates the status field after "Archive instead"', async () => {
+    await renderEditForm();
 
-  await pressButton('Archive project');
+    await pressButton('Delete project');
+    await pressButton('Archive instead');
+    await pressButton('Archive');
 
-  expect(screen.getByText(/Shared ones are split between the other projects/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Archived' })).toBeChecked();
+  });
 });
 
 test('the form of an unknown project says that it is not found', async () => {
