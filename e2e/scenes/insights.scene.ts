@@ -98,6 +98,11 @@ test('insights with extreme data', async ({ app, page, capture }) => {
   await app.pressButton('All 40 projects');
   await waitForChart(page.getByRole('dialog'));
   await capture('insights-all-projects');
+  await app
+    .getText(/ to break even$/)
+    .nth(2)
+    .scrollIntoViewIfNeeded();
+  await capture('insights-all-projects-break-even');
   await app.closeSheet();
   await app.pressButton(/^All \d+ activities/);
   await capture('insights-all-activities');
