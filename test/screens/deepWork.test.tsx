@@ -239,6 +239,17 @@ describe('minimised session', () => {
     expect(screen.getByText('Session complete')).toBeOnTheScreen();
   });
 
+  test('its summary waits until an open sheet closes', async () => {
+    await renderMinimizedSession();
+    await pressButton('Add');
+
+    await elapseMinutes(30);
+    expect(screen.queryByText('Session complete', { includeHiddenElements: true })).toBeNull();
+
+    await pressButton('Close sheet');
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+  });
+
   test('a tap on the alert opens the summary', async () => {
     const { notifier } = await renderMinimizedSession();
     advanceMinutes(30);
