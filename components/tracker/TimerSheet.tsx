@@ -59,6 +59,7 @@ function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
       </RowGroup>
       <ChipSection title="Activity" error={activityError}>
         <ActivityChips
+          clearsWhileCreating
           activities={activities ?? [tracker.activity]}
           value={activityId.value}
           onChange={activityId.onChange}

@@ -80,7 +80,12 @@ export function TrackerSetupFields({
         </ChipRow>
       </ChipSection>
       <ChipSection title="Activity" error={activityError}>
-        <ActivityChips activities={activities} value={activityId.value} onChange={selectActivity} />
+        <ActivityChips
+          clearsWhileCreating
+          activities={activities}
+          value={activityId.value}
+          onChange={selectActivity}
+        />
       </ChipSection>
       {mode.value === 'timer' ? (
         <FormTextField

@@ -101,6 +101,18 @@ describe('timer sheet', () => {
     expect(screen.getByText('The start can’t be in the future')).toBeOnTheScreen();
   });
 
+  test('refuses Stop while a new activity has not been added', async () => {
+    const context = await openSheetWithNote();
+    await pressButton('New activity');
+    await fillField('Activity name', 'Research');
+    expect(screen.queryByText('Choose an activity')).toBeNull();
+
+    await pressButton('Stop');
+
+    expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
+    expect(await readEntries(context)).toEqual([]);
+  });
+
   test('Stop includes the unsaved changes in the entry', async () => {
     const context = await openSheetWithNote();
 

@@ -115,6 +115,28 @@ describe('Track time sheet', () => {
     expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
   });
 
+  test('refuses to start while a new activity has not been added', async () => {
+    const context = await renderTrackerApp({ records: HISTORY });
+    await openTrackerSheet('Start timer');
+    await pressButton('New activity');
+    await fillField('Activity name', 'Research');
+
+    await pressButton('Start timer');
+
+    expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
+    expect(await readLiveTracker(context)).toBeNull();
+  });
+
+  test('restores the selected activity when a new one is cancelled', async () => {
+    await renderTrackerApp({ records: HISTORY });
+    await openTrackerSheet('Start timer');
+    await pressButton('New activity');
+
+    await pressButton('Cancel');
+
+    expect(getOption('Design')).toBeChecked();
+  });
+
   test('selects the last activity of the chosen project', async () => {
     await renderTrackerApp({ records: HISTORY });
     await openTrackerSheet('Start timer');
