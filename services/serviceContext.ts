@@ -17,6 +17,8 @@ export interface ServiceContext extends Pick<
   trackerQueue: TaskQueue;
   /** True when the latest shield change was `clear()`. A failed write leaves `blockingApplied` stale. */
   isShieldCleared: Observable<boolean>;
+  /** Sessions whose blocking the user turned off. A failed write leaves `blockingRequested` set. */
+  unblockedSessionIds: Set<string>;
 }
 
 export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
@@ -30,5 +32,6 @@ export function createServiceContext(dependencies: ServiceDependencies): Service
     settingsStore: createSettingsStore(dependencies),
     trackerQueue: createTaskQueue(),
     isShieldCleared: createObservable(false),
+    unblockedSessionIds: new Set(),
   };
 }

@@ -11,9 +11,10 @@ async function clearBlocker({ blocker, isShieldCleared }: ServiceContext): Promi
 
 /** Resolves to true when the shield is on and its end is scheduled. */
 async function applyShieldIfRequired(
-  { blocker, settingsStore, isShieldCleared }: ServiceContext,
+  { blocker, settingsStore, isShieldCleared, unblockedSessionIds }: ServiceContext,
   session: DeepWorkSession,
 ): Promise<boolean> {
+  if (unblockedSessionIds.has(session.id)) return false;
   const { blockingAuthorized, distractionSelection } = settingsStore.getSettings();
   const canBlock = blockingAuthorized && distractionSelection !== null;
   if (!canBlock || !isShieldRequired(session, Date.now())) return false;

@@ -2,6 +2,7 @@ import { createTestContext, type TestContext } from '@/test/testContext';
 import { readSession, startTestSession, TRACKER_OPTIONS } from '@/test/trackerFixtures';
 
 import { extendSession } from './deepWork';
+import { reconcileTracker } from './reconcileTracker';
 import { unblockNow } from './unblockNow';
 
 let context: TestContext;
@@ -33,6 +34,16 @@ test('unblockNow clears the shield even if its write fails', async () => {
   context.databaseDriver.failWrites();
 
   await expect(unblockNow(context)).rejects.toThrow('Injected failure');
+
+  expect(context.blocker.isShielded).toBe(false);
+});
+
+test('the shield stays off at the next reconciliation after a failed unblockNow write', async () => {
+  await startTestSession(context);
+  context.databaseDriver.failWrites();
+  await Promise.allSettled([unblockNow(context)]);
+
+  await reconcileTracker(context);
 
   expect(context.blocker.isShielded).toBe(false);
 });

@@ -12,6 +12,7 @@ export async function unblockNow(context: ServiceContext): Promise<void> {
     await context.database.write(async (writer) => {
       const session = await findLiveSession(writer);
       if (!session?.blockingRequested) return;
+      context.unblockedSessionIds.add(session.id);
       await updateSession(writer, { ...session, blockingRequested: false, blockingApplied: false });
     });
   } finally {

@@ -31,7 +31,7 @@ export function UnblockRow(): ReactNode {
     showToast('Your apps are unblocked');
   }
 
-  const unblockAction = useAction('Couldn’t unblock your apps', unblockApps, ERROR_HINT);
+  const unblockAction = useAction('Couldn’t turn off blocking', unblockApps, ERROR_HINT);
 
   return (
     <ListRow

@@ -37,7 +37,7 @@ test('blocking unreachable', async ({ app, capture }) => {
   await capture('distractions-unreachable');
   await app.pressButton('Close');
   await app.pressButton('Unblock now');
-  await app.getText('Couldn’t unblock your apps').waitFor();
+  await app.getText('Couldn’t turn off blocking').waitFor();
   await capture('settings-unblock-failed');
 });
 

@@ -67,7 +67,7 @@ describe('Unblock now', () => {
     const { blocker } = await renderApp({ url });
     blocker.failingMethods.add('clear');
     await pressButton('Unblock now');
-    expect(await screen.findByText('Couldn’t unblock your apps')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t turn off blocking')).toBeOnTheScreen();
     expect(screen.getByText(/turn off Screen Time access/)).toBeOnTheScreen();
   });
 });
