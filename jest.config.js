@@ -58,6 +58,8 @@ function createScreenProject(platform, preset, testMatch) {
 module.exports = {
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
+  // A worker with a heap of that size needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     nodeProject,
     createScreenProject('ios', iosPreset, ['<rootDir>/test/**/*.test.tsx']),
