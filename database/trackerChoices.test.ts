@@ -6,15 +6,18 @@ import { buildProject, buildTimeEntry } from '@/test/builders';
 import { createTestContext } from '@/test/testContext';
 import { CODING, DESIGN, INKWELL, TRACKER_OPTIONS, TRAILMARK } from '@/test/trackerFixtures';
 
-import { listTrackableProjects } from './trackerChoices';
+import { loadTrackerChoices } from './trackerChoices';
 
 function buildPastEntry(project: Project, activity: Activity, hoursAgo: number) {
   return buildTimeEntry(project, activity, { startMs: Date.now() - hoursAgo * HOUR_MS });
 }
 
-async function queryProjects(records: Partial<Records>, firstProjectId?: string) {
+async function queryProjects(records: Partial<Records>, firstProjectId: string | null = null) {
   const context = await createTestContext({ records: { ...TRACKER_OPTIONS.records, ...records } });
-  return context.database.read((reader) => listTrackableProjects(reader, firstProjectId));
+  const choices = await context.database.read((reader) =>
+    loadTrackerChoices(reader, firstProjectId),
+  );
+  return choices.projects;
 }
 
 test('the project with the most recent entry comes first', async () => {

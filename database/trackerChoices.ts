@@ -15,9 +15,9 @@ export interface TrackerChoices {
 }
 
 /** Returns the active projects: `firstProjectId`, then the others by most recent entry. */
-export function listTrackableProjects(
+function listTrackableProjects(
   reader: SqlReader,
-  firstProjectId: string | null = null,
+  firstProjectId: string | null,
 ): Promise<TrackableProject[]> {
   // CROSS JOIN fixes the join order, so each subquery reads only the newest entries of a project.
   return reader.getAll<TrackableProject>(

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
+import { waitUntilSheetsClose } from '@/components/common/overlay/openSheetIds';
 import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -53,6 +54,8 @@ export function TrackerMonitor({
   const { stopTracker } = useTrackerActions();
 
   const reminderAction = useAction('Couldn’t load the timer', async () => {
+    // Stopping the timer would close its sheet and drop a note that is not saved yet.
+    await waitUntilSheetsClose();
     // A tap that launches the app arrives before `tracker` has loaded.
     const storedTracker = await services.database.read(findLiveTracker);
     if (storedTracker?.kind !== 'timer') return;

@@ -11,7 +11,7 @@ import {
 } from '@/contexts/TrackerContext';
 import { TrackerSheetsContext } from '@/contexts/TrackerSheetsContext';
 import { findLiveTracker } from '@/database/liveTracker';
-import { listTrackableProjects } from '@/database/trackerChoices';
+import { loadTrackerChoices } from '@/database/trackerChoices';
 import type { LiveTimer, LiveTracker, TrackerSetup } from '@/domain/liveTracker';
 import { useAction } from '@/hooks/useAction';
 import { startTimer } from '@/services/timer';
@@ -36,9 +36,12 @@ export function TrackerProvider({ children }: { children: ReactNode }): ReactNod
 
   async function quickStartTimer(options: StartTimerOptions): Promise<void> {
     const { projectId, note = '' } = options;
-    const projects = await services.database.read(listTrackableProjects);
-    const activityId =
+    const { projects, activities } = await services.database.read((reader) =>
+      loadTrackerChoices(reader, projectId),
+    );
+    const requestedId =
       options.activityId ?? projects.find(({ id }) => id === projectId)?.lastActivityId;
+    const activityId = activities.find(({ id, archived }) => id === requestedId && !archived)?.id;
     if (activityId) await runStartFlow(() => startTimer(services, { projectId, activityId, note }));
     else void showSetupSheet({ mode: 'timer', projectId, note });
   }

@@ -75,6 +75,18 @@ describe('rows', () => {
     expect(await database.read(findLiveTracker)).toMatchObject({ project: TRAILMARK });
   });
 
+  test('restarting an entry whose activity is archived asks for an activity', async () => {
+    const entry = buildEntryAt('2027-01-21T09:00', 30, {
+      note: 'Draft',
+      activityId: ARCHIVED_ACTIVITY.id,
+    });
+    await renderLog(buildLogOptions([entry]));
+
+    await pressButton('Restart Draft, Inkwell');
+
+    expect(screen.getByRole('heading', { name: 'Track time' })).toBeOnTheScreen();
+  });
+
   test('an archived project’s entry cannot be restarted', async () => {
     await renderLog();
 

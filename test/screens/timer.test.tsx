@@ -80,6 +80,16 @@ describe('timer sheet', () => {
     return context;
   }
 
+  test('"Still working?" waits until the sheet has closed', async () => {
+    await openSheetWithNote();
+    await elapseMinutes(12 * 60);
+    expect(screen.queryByText('Still working?')).toBeNull();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Still working?')).toBeOnTheScreen();
+  });
+
   test('saves the start, activity and note', async () => {
     const context = await openSheetWithNote();
     await pickDate('Start', '2027-01-21T08:15');
