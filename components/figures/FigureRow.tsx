@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import { ExplainedFigure } from './ExplainedFigure';
@@ -47,7 +47,12 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
             </>
           );
           return kind ? (
-            <ExplainedFigure key={label} kind={kind} value={value} style={getCellStyle(index)}>
+            <ExplainedFigure
+              key={label}
+              kind={kind}
+              value={value}
+              style={[styles.control, getCellStyle(index)]}
+            >
               {texts}
             </ExplainedFigure>
           ) : (
@@ -65,6 +70,8 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   clip: { overflow: 'hidden' },
   cells: { rowGap: SPACING.sm },
+  // The hit slop adds the row gap to the touch target.
+  control: { minHeight: MIN_TOUCH_SIZE - SPACING.sm, alignContent: 'center' },
   // The negative margin moves the first column's border and padding outside the clipping view.
   columns: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACING.md - 1 },
   column: {
