@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { waitUntilSheetsClose } from '@/components/common/overlay/openSheetIds';
 import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -23,6 +22,7 @@ import { createReminderDialog } from './trackerDialogs';
 import type { ShowSheet } from './useSheetRequest';
 
 interface TrackerMonitorProps {
+  isTimerSheetOpen: boolean;
   showStopAtSheet: ShowSheet<LiveTimer>;
   requestSummary: () => void;
 }
@@ -45,6 +45,7 @@ async function reopenDeepWork(services: ServiceContext): Promise<void> {
 
 /** Responds to the launch, the foreground, a tapped alert and the live tracker's deadlines. */
 export function TrackerMonitor({
+  isTimerSheetOpen,
   showStopAtSheet,
   requestSummary,
 }: TrackerMonitorProps): ReactNode {
@@ -54,8 +55,8 @@ export function TrackerMonitor({
   const { stopTracker } = useTrackerActions();
 
   const reminderAction = useAction('Couldn’t load the timer', async () => {
-    // Stopping the timer would close its sheet and drop a note that is not saved yet.
-    await waitUntilSheetsClose();
+    // The sheet shows the elapsed time and Stop. Stopping from a dialog would drop its unsaved note.
+    if (isTimerSheetOpen) return;
     // A tap that launches the app arrives before `tracker` has loaded.
     const storedTracker = await services.database.read(findLiveTracker);
     if (storedTracker?.kind !== 'timer') return;

@@ -70,7 +70,11 @@ export function TrackerProvider({ children }: { children: ReactNode }): ReactNod
         <TrackerSheetsContext value={{ setupRequest, timerRequest, stopAtRequest, runStartFlow }}>
           {children}
         </TrackerSheetsContext>
-        <TrackerMonitor showStopAtSheet={showStopAtSheet} requestSummary={requestSummary} />
+        <TrackerMonitor
+          isTimerSheetOpen={timerRequest?.isOpen ?? false}
+          showStopAtSheet={showStopAtSheet}
+          requestSummary={requestSummary}
+        />
       </TrackerActionsContext>
     </LiveTrackerContext>
   );
