@@ -13,6 +13,10 @@ const PREVIEW_CSS = `
   :root { color-scheme: light dark; -webkit-font-smoothing: antialiased; }
 `;
 
+// Without a GPU, Chromium omits the wrong part of a canvas that a sheet partly covers. A filter
+// makes it draw the whole canvas.
+const CANVAS_CSS = 'canvas { filter: blur(0.01px); }';
+
 // react-native-web draws a Switch with a thin track and a teal thumb. This is the iOS shape.
 const SWITCH_CSS = `
   div:has(> input[role='switch']) {
@@ -40,7 +44,7 @@ function resetClippedViewScroll({ target }: Event): void {
 
 export function applyBrowserPatches(): void {
   const styleElement = document.createElement('style');
-  styleElement.textContent = PREVIEW_CSS + SWITCH_CSS;
+  styleElement.textContent = PREVIEW_CSS + CANVAS_CSS + SWITCH_CSS;
   document.head.append(styleElement);
 
   // react-native-web has this function only under its deprecated name.
