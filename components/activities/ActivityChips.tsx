@@ -1,69 +1,40 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { SPACING } from '@/constants/theme';
 import type { Activity } from '@/domain/activity';
-import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { ActivityNameForm, useActivityNameForm } from './ActivityNameForm';
-import { useCreateActivity } from './useCreateActivity';
+import { ActivityNameForm } from './ActivityNameForm';
+import type { ActivityDraft } from './useActivityDraft';
 
 const SUGGESTED_NAMES = ['Coding', 'Design', 'Marketing', 'Support'];
 
 interface ActivityChipsProps {
   /** All activities. An archived one is shown only while it is the value. */
   activities: Activity[];
+  draft: ActivityDraft;
   value: string;
   onChange: (activityId: string) => void;
-  /**
-   * Sets the value to '' while a new name is typed, so that a submit button beside the chips cannot
-   * submit the previous activity.
-   */
-  clearsWhileCreating?: boolean;
 }
 
 /** Chooses an activity or creates one inline. With no activities it suggests a few. */
 export function ActivityChips({
   activities,
+  draft,
   value,
   onChange,
-  clearsWhileCreating = false,
 }: ActivityChipsProps): ReactNode {
-  const nameForm = useActivityNameForm();
-  const formDisclosure = useDisclosure();
-  const [previousValue, setPreviousValue] = useState(value);
   const choices = activities.filter(({ id, archived }) => !archived || id === value);
   const suggestedNames = choices.length === 0 ? SUGGESTED_NAMES : [];
 
-  function openForm(): void {
-    formDisclosure.open();
-    setPreviousValue(value);
-    if (clearsWhileCreating) onChange('');
-  }
-
-  function closeForm(): void {
-    formDisclosure.close();
-    nameForm.reset();
-  }
-
-  function cancelForm(): void {
-    closeForm();
-    if (clearsWhileCreating) onChange(previousValue);
-  }
-
-  const createAction = useCreateActivity((activityId) => {
-    closeForm();
-    onChange(activityId);
-  });
-
-  if (formDisclosure.isOpen) {
+  if (draft.isOpen) {
     return (
       <ActivityNameForm
-        form={nameForm}
+        form={draft.form}
         submitLabel="Add activity"
-        onSubmit={createAction.run}
-        onCancel={cancelForm}
+        onSubmit={draft.createActivity}
+        onCancel={draft.close}
       />
     );
   }
@@ -73,14 +44,14 @@ export function ActivityChips({
         <Chip key={id} label={name} isSelected={id === value} onPress={() => onChange(id)} />
       ))}
       {suggestedNames.map((name) => (
-        <Chip key={name} label={name} onPress={() => createAction.run(name)} />
+        <Chip key={name} label={name} onPress={() => draft.createActivity(name)} />
       ))}
       <Chip
         kind="action"
         icon="add"
         label="New"
         accessibilityLabel="New activity"
-        onPress={openForm}
+        onPress={draft.open}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { activitySchema } from '@/domain/activity';
 
 const formSchema = activitySchema.pick({ name: true });
 
-type NameForm = UseFormReturn<{ name: string }>;
+export type NameForm = UseFormReturn<{ name: string }>;
 
 interface ActivityNameFormProps {
   form: NameForm;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type Control, type Resolver, useController, useForm, useFormState } from 'react-hook-form';
 
 import { ActivityChips } from '@/components/activities/ActivityChips';
+import { type ActivityDraft, useActivityDraft } from '@/components/activities/useActivityDraft';
 import { Button } from '@/components/common/Button';
 import { DateTimeRow } from '@/components/common/DateRow';
 import { Grid } from '@/components/common/Grid';
@@ -31,6 +32,7 @@ import { DISCARD_TIMER_DIALOG } from './trackerDialogs';
 interface TimerFieldsProps {
   tracker: LiveTimer;
   control: Control<TimerChanges>;
+  activityDraft: ActivityDraft;
 }
 
 /** Builds the schema for each validation, because it depends on the current time. */
@@ -39,13 +41,10 @@ function createResolver(timer: RunningTimer): Resolver<TimerChanges> {
     zodResolver(createTimerChangesSchema(timer, Date.now()))(...resolverArguments);
 }
 
-function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
+function TimerFields({ tracker, control, activityDraft }: TimerFieldsProps): ReactNode {
   const { data: activities } = useQuery(listActivities);
   const { field: startMs, fieldState: startState } = useController({ control, name: 'startMs' });
   const { field: activityId } = useController({ control, name: 'activityId' });
-  const { errors, isSubmitted } = useFormState({ control });
-  // `activityId` is empty while the user types a new activity's name.
-  const activityError = isSubmitted ? errors.activityId?.message : undefined;
   return (
     <>
       <TimerCard tracker={{ ...tracker, timer: { ...tracker.timer, startMs: startMs.value } }} />
@@ -57,9 +56,9 @@ function TimerFields({ tracker, control }: TimerFieldsProps): ReactNode {
           onChange={startMs.onChange}
         />
       </RowGroup>
-      <ChipSection title="Activity" error={activityError}>
+      <ChipSection title="Activity">
         <ActivityChips
-          clearsWhileCreating
+          draft={activityDraft}
           activities={activities ?? [tracker.activity]}
           value={activityId.value}
           onChange={activityId.onChange}
@@ -83,12 +82,13 @@ export function TimerSheet({ request }: { request: SheetRequest<LiveTimer> }): R
   const showDialog = useDialog();
   const liveTracker = useLiveTracker();
   const { stopTracker } = useTrackerActions();
-  const { control, handleSubmit } = useForm<TimerChanges>({
+  const { control, handleSubmit, setValue } = useForm<TimerChanges>({
     mode: 'onChange',
     resolver: createResolver(timer),
     defaultValues: { startMs: timer.startMs, activityId: timer.activityId, note: timer.note },
   });
-  const { isDirty } = useFormState({ control });
+  const activityDraft = useActivityDraft((id) => setValue('activityId', id, { shouldDirty: true }));
+  const isDirty = useFormState({ control }).isDirty || activityDraft.hasName;
   const { isOpen, cancelSheet } = useCloseConfirmation(request, isDirty);
   const isRunning = liveTracker?.kind === 'timer' && liveTracker.timer.id === timer.id;
 
@@ -107,23 +107,22 @@ export function TimerSheet({ request }: { request: SheetRequest<LiveTimer> }): R
     request.close();
   });
 
+  function submitForm(onSaved?: () => Promise<unknown>): Promise<void> {
+    return activityDraft.submitWithDraft(
+      handleSubmit((changes) => saveAction.run(changes, onSaved)),
+    );
+  }
+
   const footer = (
     <Grid columnCount={isDirty ? 2 : 1} gap={SPACING.sm}>
-      <Button
-        label="Stop"
-        icon="stop"
-        variant="tracker"
-        onPress={() => handleSubmit((changes) => saveAction.run(changes, stopTracker))()}
-      />
-      {isDirty && (
-        <Button label="Save" onPress={() => handleSubmit((changes) => saveAction.run(changes))()} />
-      )}
+      <Button label="Stop" icon="stop" variant="tracker" onPress={() => submitForm(stopTracker)} />
+      {isDirty && <Button label="Save" onPress={submitForm} />}
     </Grid>
   );
 
   return (
     <Sheet isOpen={isOpen && isRunning} title="Timer" footer={footer} onClose={cancelSheet}>
-      <TimerFields tracker={request.input} control={control} />
+      <TimerFields tracker={request.input} control={control} activityDraft={activityDraft} />
       <TextButton label="Discard timer" color="negative" onPress={discardAction.run} />
     </Sheet>
   );

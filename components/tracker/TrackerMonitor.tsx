@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
+import { openSheetIds } from '@/components/common/overlay/openSheetIds';
 import { openDeepWork } from '@/components/deepWork/openDeepWork';
 import { useDialog } from '@/contexts/DialogContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -22,18 +23,29 @@ import { createReminderDialog } from './trackerDialogs';
 import type { ShowSheet } from './useSheetRequest';
 
 interface TrackerMonitorProps {
-  isTimerSheetOpen: boolean;
+  /** True while the user edits or stops the timer. "Still working?" waits until they have. */
+  isReminderSuspended: boolean;
   showStopAtSheet: ShowSheet<LiveTimer>;
   requestSummary: () => void;
 }
 
-/** Calls `onReached` when the clock reaches `atMs`, or on mount if it already has. */
-function Deadline({ atMs, onReached }: { atMs: number; onReached: () => void }): null {
+interface DeadlineProps {
+  atMs: number;
+  /** Postpones `onReached` while true. */
+  isSuspended?: boolean;
+  onReached: () => void;
+}
+
+/** Calls `onReached` once when the clock reaches `atMs`, or on mount if it already has. */
+function Deadline({ atMs, isSuspended = false, onReached }: DeadlineProps): null {
+  const hasNotifiedRef = useRef(false);
   const isPastDeadline = useIsPastDeadline(atMs);
   const notifyListener = useEffectEvent(onReached);
   useEffect(() => {
-    if (isPastDeadline) notifyListener();
-  }, [isPastDeadline]);
+    if (isSuspended) return;
+    if (isPastDeadline && !hasNotifiedRef.current) notifyListener();
+    hasNotifiedRef.current = isPastDeadline;
+  }, [isPastDeadline, isSuspended]);
   return null;
 }
 
@@ -45,7 +57,7 @@ async function reopenDeepWork(services: ServiceContext): Promise<void> {
 
 /** Responds to the launch, the foreground, a tapped alert and the live tracker's deadlines. */
 export function TrackerMonitor({
-  isTimerSheetOpen,
+  isReminderSuspended,
   showStopAtSheet,
   requestSummary,
 }: TrackerMonitorProps): ReactNode {
@@ -55,8 +67,7 @@ export function TrackerMonitor({
   const { stopTracker } = useTrackerActions();
 
   const reminderAction = useAction('Couldn’t load the timer', async () => {
-    // The sheet shows the elapsed time and Stop. Stopping from a dialog would drop its unsaved note.
-    if (isTimerSheetOpen) return;
+    if (isReminderSuspended) return;
     // A tap that launches the app arrives before `tracker` has loaded.
     const storedTracker = await services.database.read(findLiveTracker);
     if (storedTracker?.kind !== 'timer') return;
@@ -77,9 +88,11 @@ export function TrackerMonitor({
     if (session && isSessionExpired(session, Date.now())) await stopTracker();
   }
 
-  const handleAlertTap = useEffectEvent((kind: AlertKind) =>
-    kind === 'stillWorking' ? reminderAction.run() : reopenDeepWork(services),
-  );
+  const handleAlertTap = useEffectEvent((kind: AlertKind) => {
+    if (kind === 'stillWorking') return reminderAction.run();
+    // The Deep Work screen would open below a sheet.
+    return openSheetIds.getValue().length > 0 ? refreshTracker() : reopenDeepWork(services);
+  });
 
   useEffect(() => {
     void reopenDeepWork(services);
@@ -89,7 +102,13 @@ export function TrackerMonitor({
 
   if (!tracker) return null;
   if (tracker.kind === 'timer') {
-    return <Deadline atMs={getReminderMs(tracker.timer)} onReached={reminderAction.run} />;
+    return (
+      <Deadline
+        atMs={getReminderMs(tracker.timer)}
+        isSuspended={isReminderSuspended}
+        onReached={reminderAction.run}
+      />
+    );
   }
   return (
     <>

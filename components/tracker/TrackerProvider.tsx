@@ -47,7 +47,10 @@ export function TrackerProvider({ children }: { children: ReactNode }): ReactNod
   }
 
   const { run: runStartAction } = useAction('Couldn’t start the timer', quickStartTimer);
-  const { run: runStopAction } = useAction('Couldn’t save your time', runStopFlow);
+  const { run: runStopAction, isPending: isStopping } = useAction(
+    'Couldn’t save your time',
+    runStopFlow,
+  );
 
   const actions: TrackerActions = {
     startTimer: runStartAction,
@@ -71,7 +74,7 @@ export function TrackerProvider({ children }: { children: ReactNode }): ReactNod
           {children}
         </TrackerSheetsContext>
         <TrackerMonitor
-          isTimerSheetOpen={timerRequest?.isOpen ?? false}
+          isReminderSuspended={timerRequest?.isOpen === true || isStopping}
           showStopAtSheet={showStopAtSheet}
           requestSummary={requestSummary}
         />

@@ -2,6 +2,7 @@ import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { ActivityChips } from '@/components/activities/ActivityChips';
+import type { ActivityDraft } from '@/components/activities/useActivityDraft';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -22,6 +23,7 @@ const MODE_OPTIONS = [
 
 interface TrackerSetupFieldsProps extends TrackerChoices {
   control: Control<TrackerSetup>;
+  activityDraft: ActivityDraft;
   activityError: string | undefined;
 }
 
@@ -30,6 +32,7 @@ export function TrackerSetupFields({
   projects,
   activities,
   control,
+  activityDraft,
   activityError,
 }: TrackerSetupFieldsProps): ReactNode {
   const isLargeText = useIsLargeText();
@@ -81,7 +84,7 @@ export function TrackerSetupFields({
       </ChipSection>
       <ChipSection title="Activity" error={activityError}>
         <ActivityChips
-          clearsWhileCreating
+          draft={activityDraft}
           activities={activities}
           value={activityId.value}
           onChange={selectActivity}

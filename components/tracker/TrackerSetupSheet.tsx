@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 
+import { type ActivityDraft, useActivityDraft } from '@/components/activities/useActivityDraft';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
@@ -35,6 +36,7 @@ const DEFAULT_SETUP: TrackerSetup = {
 
 interface SetupContentProps {
   control: Control<TrackerSetup>;
+  activityDraft: ActivityDraft;
   activityError: string | undefined;
   firstProjectId: string | null;
 }
@@ -70,7 +72,7 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
   const services = useServices();
   const pathname = usePathname();
   const [originPathname] = useState(pathname);
-  const { control, handleSubmit } = useForm<TrackerSetup>({
+  const { control, handleSubmit, setValue } = useForm<TrackerSetup>({
     resolver: zodResolver(trackerSetupSchema),
     defaultValues: { ...DEFAULT_SETUP, ...initialSetup },
   });
@@ -80,7 +82,11 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
   // In these layouts the activity field can be outside the viewport when Start is pressed.
   const isErrorInFooter = useIsLargeText() || isShortWindow;
   const isTimer = mode === 'timer';
-  const { isOpen, cancelSheet } = useCloseConfirmation(request, isTimer && note !== '');
+  const activityDraft = useActivityDraft((id) =>
+    setValue('activityId', id, { shouldTouch: true, shouldValidate: true }),
+  );
+  const hasTypedText = (isTimer && note !== '') || activityDraft.hasName;
+  const { isOpen, cancelSheet } = useCloseConfirmation(request, hasTypedText);
 
   async function startTracker(setup: TrackerSetup): Promise<void> {
     if (setup.mode === 'timer') await startTimer(services, setup);
@@ -100,7 +106,9 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
         label={isTimer ? 'Start timer' : 'Start Deep Work'}
         icon={isTimer ? 'play' : 'flash'}
         isBusy={!isTimer && startAction.isPending}
-        onPress={() => handleSubmit((setup) => startAction.run(setup))()}
+        onPress={() =>
+          activityDraft.submitWithDraft(handleSubmit((setup) => startAction.run(setup)))
+        }
       />
     </>
   );
@@ -115,6 +123,7 @@ export function TrackerSetupSheet({ request, runStartFlow }: TrackerSetupSheetPr
     >
       <SetupContent
         control={control}
+        activityDraft={activityDraft}
         activityError={isErrorInFooter ? undefined : activityError}
         firstProjectId={requestedProjectId ?? null}
       />

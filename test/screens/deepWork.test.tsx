@@ -250,6 +250,17 @@ describe('minimised session', () => {
     expect(screen.getByText('Session complete')).toBeOnTheScreen();
   });
 
+  test('a tap on the alert does not open the summary below a sheet', async () => {
+    const { notifier } = await renderMinimizedSession();
+    await pressButton('Add');
+    advanceMinutes(30);
+
+    await act(() => notifier.emitTap('deepWorkEnd'));
+    await flushUpdates();
+
+    expect(screen.queryByText('Session complete', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a tap on the alert opens the summary', async () => {
     const { notifier } = await renderMinimizedSession();
     advanceMinutes(30);

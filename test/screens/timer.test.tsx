@@ -80,6 +80,18 @@ describe('timer sheet', () => {
     return context;
   }
 
+  test.each([
+    ['Save', 1],
+    ['Stop', 0],
+  ])('%s after 12 hours is followed by %i reminders', async (buttonName, expectedCount) => {
+    await openSheetWithNote();
+    await elapseMinutes(12 * 60);
+
+    await pressButton(buttonName);
+
+    expect(screen.queryAllByText('Still working?')).toHaveLength(expectedCount);
+  });
+
   test('is not interrupted by "Still working?"', async () => {
     await openSheetWithNote();
 
@@ -109,16 +121,25 @@ describe('timer sheet', () => {
     expect(screen.getByText('The start can’t be in the future')).toBeOnTheScreen();
   });
 
-  test('refuses Stop while a new activity has not been added', async () => {
+  test('Save includes a typed activity that has not been added yet', async () => {
     const context = await openSheetWithNote();
     await pressButton('New activity');
     await fillField('Activity name', 'Research');
-    expect(screen.queryByText('Choose an activity')).toBeNull();
 
-    await pressButton('Stop');
+    await pressButton('Save');
 
-    expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
-    expect(await readEntries(context)).toEqual([]);
+    expect(await readLiveTracker(context)).toMatchObject({ activity: { name: 'Research' } });
+  });
+
+  test('"Keep editing" keeps a typed activity name', async () => {
+    await openSheetWithNote();
+    await pressButton('New activity');
+    await fillField('Activity name', 'Research');
+
+    await pressButton('Close sheet');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Activity name')).toHaveDisplayValue('Research');
   });
 
   test('Stop includes the unsaved changes in the entry', async () => {

@@ -115,7 +115,7 @@ describe('Track time sheet', () => {
     expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
   });
 
-  test('refuses to start while a new activity has not been added', async () => {
+  test('starts with a typed activity that has not been added yet', async () => {
     const context = await renderTrackerApp({ records: HISTORY });
     await openTrackerSheet('Start timer');
     await pressButton('New activity');
@@ -123,8 +123,7 @@ describe('Track time sheet', () => {
 
     await pressButton('Start timer');
 
-    expect(screen.getByText('Choose an activity')).toBeOnTheScreen();
-    expect(await readLiveTracker(context)).toBeNull();
+    expect(await readLiveTracker(context)).toMatchObject({ activity: { name: 'Research' } });
   });
 
   test('restores the selected activity when a new one is cancelled', async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { ActivityChips } from '@/components/activities/ActivityChips';
+import { useActivityDraft } from '@/components/activities/useActivityDraft';
 import { ListRow } from '@/components/common/ListRow';
 import { ProjectPickerSheet } from '@/components/common/overlay/ProjectSheet';
 import { Sheet } from '@/components/common/overlay/Sheet';
@@ -32,6 +33,8 @@ export function ProjectActivityFields({
     activityId.field.onChange(id);
   }
 
+  const activityDraft = useActivityDraft(selectActivity);
+
   return (
     <>
       <RowGroup>
@@ -58,6 +61,7 @@ export function ProjectActivityFields({
       <Sheet isOpen={activitySheet.isOpen} title="Activity" onClose={activitySheet.close}>
         <ActivityChips
           activities={activities}
+          draft={activityDraft}
           value={activityId.field.value}
           onChange={selectActivity}
         />
