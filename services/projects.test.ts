@@ -8,6 +8,7 @@ import {
   buildSession,
   buildTransaction,
 } from '@/test/builders';
+import { expectAtomicity } from '@/test/statements';
 import { createTestContext } from '@/test/testContext';
 
 import { archiveProject, restoreProject, saveProject } from './projects';
@@ -39,6 +40,15 @@ test('saveProject keeps the status and the creation time', async () => {
   const savedProject = await saveProject(context, project.id, details);
 
   expect(savedProject).toEqual({ ...archivedProject, ...details, updatedAtMs: Date.now() });
+});
+
+test('saveProject writes the details and a new status in one transaction', async () => {
+  const context = await createTestContext({ records: { projects: [project] } });
+  const changes = { ...details, status: 'archived' };
+
+  await expectAtomicity(context, () => saveProject(context, project.id, changes));
+
+  expect(await context.database.read(listProjects)).toMatchObject([changes]);
 });
 
 test('archiveProject rejects a project that is being tracked', async () => {

@@ -8,10 +8,11 @@ import { getProjectUsage, type ProjectUsage } from '@/database/projectUsage';
 import type { Project } from '@/domain/project';
 import { useAction } from '@/hooks/useAction';
 import { deleteProject } from '@/services/deleteProject';
+import { archiveProject, restoreProject } from '@/services/projects';
 import { dismissToasts, showToast } from '@/utils/feedback/toasts';
 
-import { changeProjectStatus } from './changeProjectStatus';
 import { DeletionSummary } from './DeletionSummary';
+import { STATUS_CHANGE_MESSAGES } from './statusMessages';
 
 const TRACKER_NAMES = { timer: 'running timer', deepWork: 'Deep Work session' };
 
@@ -68,13 +69,15 @@ export function useProjectActions(onDeleted?: () => void): ProjectActions {
   }
 
   const archiveAction = useAction('Couldn’t archive the project', async (project: Project) => {
-    if (await prepareArchiving(project))
-      await changeProjectStatus(services, project.id, 'archived');
+    if (!(await prepareArchiving(project))) return;
+    await archiveProject(services, project.id);
+    showToast(STATUS_CHANGE_MESSAGES.archived);
   });
 
-  const restoreAction = useAction('Couldn’t restore the project', (project: Project) =>
-    changeProjectStatus(services, project.id, 'active'),
-  );
+  const restoreAction = useAction('Couldn’t restore the project', async (project: Project) => {
+    await restoreProject(services, project.id);
+    showToast(STATUS_CHANGE_MESSAGES.active);
+  });
 
   const deleteAction = useAction('Couldn’t delete the project', async (project: Project) => {
     const usage = await loadUsage(project);

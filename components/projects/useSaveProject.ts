@@ -9,8 +9,9 @@ import type { ProjectFormOutput } from '@/domain/projectForm';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { saveProject } from '@/services/projects';
+import { showToast } from '@/utils/feedback/toasts';
 
-import { changeProjectStatus } from './changeProjectStatus';
+import { STATUS_CHANGE_MESSAGES } from './statusMessages';
 import { useProjectActions } from './useProjectActions';
 
 interface SaveOptions {
@@ -38,8 +39,11 @@ export function useSaveProject(
       if (isArchiving && !(await prepareArchiving({ ...storedProject, ...output.details }))) return;
 
       if (options.includesSettings) await services.settingsStore.updateSettings(output.settings);
-      const project = await saveProject(services, projectId, output.details);
-      if (hasNewStatus) await changeProjectStatus(services, projectId, output.status);
+      const project = await saveProject(services, projectId, {
+        ...output.details,
+        status: output.status,
+      });
+      if (hasNewStatus) showToast(STATUS_CHANGE_MESSAGES[output.status]);
       closeForm();
 
       const rateMinor = getEffectiveRate(project, settings);
