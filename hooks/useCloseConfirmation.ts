@@ -9,7 +9,7 @@ interface CloseConfirmation {
 
 /**
  * Returns the state of a sheet that asks before it closes while `isDirty` is true. The form's state
- * must be outside the sheet, whose children unmount during the question.
+ * must be outside the sheet, whose children unmount while the dialog is open.
  */
 export function useCloseConfirmation(
   sheet: { isOpen: boolean; close: () => void },

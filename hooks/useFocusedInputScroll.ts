@@ -17,19 +17,19 @@ interface FocusedInputScroll {
 }
 
 /**
- * Keeps the focused input visible in a scroll view that the keyboard shrinks. `coveredHeight` is
- * the part at its bottom that another view covers.
+ * Keeps the focused input visible in a scroll view that the keyboard shrinks. `headerHeight` and
+ * `footerHeight` are the parts at its top and bottom that other views cover.
  */
-export function useFocusedInputScroll(coveredHeight = 0): FocusedInputScroll {
+export function useFocusedInputScroll(headerHeight = 0, footerHeight = 0): FocusedInputScroll {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
 
   function scrollToFocusedInput(event: LayoutChangeEvent): void {
-    const visibleHeight = event.nativeEvent.layout.height - coveredHeight;
+    const visibleHeight = event.nativeEvent.layout.height - footerHeight;
     const input = TextInput.State.currentlyFocusedInput();
     if (!input || !contentRef.current) return;
     input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const offset = Math.min(top, top + height + SPACING.xl - visibleHeight);
+      const offset = Math.min(top - headerHeight, top + height + SPACING.xl - visibleHeight);
       if (offset > 0) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
     });
   }

@@ -16,7 +16,6 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { Scrim } from './Scrim';
-import { WindowOverlay } from './WindowOverlay';
 
 const MAX_DIALOG_WIDTH = 400;
 
@@ -47,59 +46,57 @@ export function Dialog({
   };
 
   return (
-    <WindowOverlay>
-      <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={StyleSheet.absoluteFill}>
-        {/* The scrim does not cancel: the second tap of a double tap would land on it. */}
-        <Scrim />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <View
-            role="alertdialog"
-            aria-label={title}
-            aria-modal
-            onAccessibilityEscape={cancelDialog}
-            style={[styles.card, safeAreaMargin]}
+    <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={StyleSheet.absoluteFill}>
+      {/* The scrim does not cancel: the second tap of a double tap would land on it. */}
+      <Scrim />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={cancelDialog}
+          style={[styles.card, safeAreaMargin]}
+        >
+          <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollToFocusedInput}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
           >
-            <ScrollView
-              ref={scrollViewRef}
-              onLayout={scrollToFocusedInput}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View ref={contentRef} style={styles.content}>
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
-                {message !== undefined && <AppText color="textMuted">{message}</AppText>}
-                {details}
-                {confirmationText !== undefined && (
-                  <TextField
-                    label={`Type “${confirmationText}” to confirm`}
-                    value={typedText}
-                    onChangeText={setTypedText}
-                    autoCapitalize="none"
-                    autoCorrect={false}
+            <View ref={contentRef} style={styles.content}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+              {details}
+              {confirmationText !== undefined && (
+                <TextField
+                  label={`Type “${confirmationText}” to confirm`}
+                  value={typedText}
+                  onChangeText={setTypedText}
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                />
+              )}
+              <View style={styles.actions}>
+                {actions.map(({ choice, label, variant }) => (
+                  <Button
+                    key={choice}
+                    label={label}
+                    variant={variant}
+                    isDisabled={variant === 'destructive' && !isConfirmed}
+                    onPress={() => onChoose(choice)}
                   />
-                )}
-                <View style={styles.actions}>
-                  {actions.map(({ choice, label, variant }) => (
-                    <Button
-                      key={choice}
-                      label={label}
-                      variant={variant}
-                      isDisabled={variant === 'destructive' && !isConfirmed}
-                      onPress={() => onChoose(choice)}
-                    />
-                  ))}
-                  <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
-                </View>
+                ))}
+                <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
               </View>
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-        {/* Receives the second tap of the double tap that opened the dialog. */}
-        {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-      </Animated.View>
-    </WindowOverlay>
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      {/* Receives the second tap of the double tap that opened the dialog. */}
+      {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </Animated.View>
   );
 }
 

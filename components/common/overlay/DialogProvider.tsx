@@ -1,8 +1,8 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DialogContext, type DialogOptions, type ShowDialog } from '@/contexts/DialogContext';
-import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
+import { DOUBLE_TAP_LOCK_MS } from '@/hooks/useDoubleTapLock';
 
 import { Dialog } from './Dialog';
 import { WindowOverlay } from './WindowOverlay';
@@ -13,22 +13,20 @@ interface DialogRequest {
   resolveChoice: (choice: string | null) => void;
 }
 
-/** Receives the second tap of the double tap that closed a dialog. */
-function SecondTapBlocker(): ReactNode {
-  if (!useDoubleTapLock()) return null;
-  return (
-    <WindowOverlay isModal={false}>
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
-    </WindowOverlay>
-  );
-}
-
 /** Shows the requested dialogs one at a time, in the order of the requests. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [requests, setRequests] = useState<DialogRequest[]>([]);
-  const [completedId, setCompletedId] = useState<number | null>(null);
+  // A closed dialog's overlay stays briefly, to receive the second tap of a double tap.
+  const [closedId, setClosedId] = useState<number | null>(null);
   const lastIdRef = useRef(0);
   const [currentRequest] = requests;
+  const overlayId = currentRequest?.id ?? closedId;
+
+  useEffect(() => {
+    if (closedId === null) return undefined;
+    const timeoutId = setTimeout(() => setClosedId(null), DOUBLE_TAP_LOCK_MS);
+    return () => clearTimeout(timeoutId);
+  }, [closedId]);
 
   const showDialog: ShowDialog = (options) =>
     new Promise((resolve) => {
@@ -45,7 +43,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   function completeRequest(request: DialogRequest, choice: string | null): void {
     setRequests((pending) => pending.filter(({ id }) => id !== request.id));
-    setCompletedId(request.id);
+    setClosedId(request.id);
     request.resolveChoice(choice);
   }
 
@@ -54,14 +52,18 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       <View collapsable={false} aria-hidden={currentRequest !== undefined} style={styles.content}>
         {children}
       </View>
-      {currentRequest && (
-        <Dialog
-          key={currentRequest.id}
-          {...currentRequest.options}
-          onChoose={(choice) => completeRequest(currentRequest, choice)}
-        />
+      {overlayId !== null && (
+        <WindowOverlay key={overlayId} isModal={currentRequest !== undefined}>
+          {currentRequest ? (
+            <Dialog
+              {...currentRequest.options}
+              onChoose={(choice) => completeRequest(currentRequest, choice)}
+            />
+          ) : (
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          )}
+        </WindowOverlay>
       )}
-      {!currentRequest && completedId !== null && <SecondTapBlocker key={completedId} />}
     </DialogContext>
   );
 }

@@ -44,6 +44,7 @@ export function SheetContent({
   const viewportHeightRef = useRef(0);
   const selectedOptionRef = useRef<ViewInstance>(null);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll(
+    isHeaderPinned ? headerHeight : 0,
     footer ? footerHeight : 0,
   );
   // The sheet takes its height from the scroll content, so that reserves the pinned views' space.
