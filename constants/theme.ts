@@ -128,7 +128,7 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const HEADER_HEIGHT = MIN_TOUCH_SIZE + SPACING.md;
 
-/** Maximum width of forms, sheets and toasts. */
+/** Maximum width of forms and sheets. */
 export const MAX_FORM_WIDTH = 560;
 
 export const TRANSITION_MS = 200;

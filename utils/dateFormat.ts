@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { NO_BREAK_SPACE } from './noBreakText';
+
 // Labels come from Date, as day boundaries do. After a time zone change, Hermes's Intl and Date
 // can disagree until the next launch.
 
@@ -43,7 +45,7 @@ export function createDateFormatter(today: string, uses24HourClock: boolean): Da
   }
 
   const formatTime = (instantMs: number): string =>
-    format(instantMs, uses24HourClock ? 'HH:mm' : 'h:mm\u00A0a');
+    format(instantMs, uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`);
   const formatRelativeDate = (date: DateValue): string => formatRelativeToToday(date, 'd MMM');
 
   return {

@@ -1,4 +1,4 @@
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 
 /** Replaces the spaces in `text`, so that a line does not break between its words. */
 export function preventLineBreaks(text: string): string {

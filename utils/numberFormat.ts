@@ -1,5 +1,7 @@
 import { ZERO_DECIMAL_CURRENCIES } from '@/constants/currencies';
 
+import { NO_BREAK_SPACE } from './noBreakText';
+
 /** Shown in place of a figure that has no value, such as the ROI at zero cost. */
 export const NO_VALUE = '—';
 
@@ -86,7 +88,7 @@ export function createNumberFormatter(languageTag: string, currency: string): Nu
     formatPercent(percent, maxDecimalCount = 0) {
       if (percent === null) return NO_VALUE;
       const roundedPercent = Number(percent.toFixed(maxDecimalCount));
-      return `${getSign(roundedPercent)}${plainFormat.format(Math.abs(roundedPercent))}\u00A0%`;
+      return `${getSign(roundedPercent)}${plainFormat.format(Math.abs(roundedPercent))}${NO_BREAK_SPACE}%`;
     },
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${plainFormat.format(count)} ${count === 1 ? singular : plural}`,

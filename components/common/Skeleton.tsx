@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { Card } from './Card';
 
 /** A faster load shows no skeleton, which would only flash. */
-const SKELETON_DELAY_MS = 150;
+export const SKELETON_DELAY_MS = 150;
 /** A taller card also has a block for its figures or chart. */
 const MAX_ROW_CARD_HEIGHT = 110;
 

@@ -42,7 +42,8 @@ function BlockingNotice({ message }: { message: string }): ReactNode {
 export function BlockingStatus({ session }: { session: DeepWorkSession }): ReactNode {
   const { formatTime } = useFormatter();
   const { blockingAuthorized, distractionSelection } = useSettings();
-  const { subscribe, getValue } = useServices().isShieldCleared;
+  const services = useServices();
+  const { subscribe, getValue } = services.isShieldCleared;
   const isShieldCleared = useSyncExternalStore(subscribe, getValue);
   // Ending a session clears the shield even if the write that resets `blockingApplied` fails.
   const isUnblockedByFailedEnd = isShieldCleared && session.blockingApplied;
@@ -50,7 +51,7 @@ export function BlockingStatus({ session }: { session: DeepWorkSession }): React
   const isPastPlannedEnd = useIsPastDeadline(plannedEndMs);
   const isPaused = session.state === 'paused';
 
-  if (!session.blockingRequested) return null;
+  if (!session.blockingRequested || services.unblockedSessionIds.has(session.id)) return null;
   // A new grant after a revocation drops the selection.
   if (blockingAuthorized && distractionSelection === null) {
     return <BlockingNotice message="Blocking is off — choose the apps to block" />;

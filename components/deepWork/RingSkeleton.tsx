@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { RADIUS, TRANSITION_MS } from '@/constants/theme';
+import { SKELETON_DELAY_MS } from '@/components/common/Skeleton';
+import { RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 const RING_SIZE = 240;
 
-/** The placeholder of a session that is loading. The delay keeps it from flashing on a fast load. */
+/** The placeholder of a session that is loading. */
 export function RingSkeleton(): ReactNode {
   const styles = useStyles();
   return (
     <Animated.View
       role="progressbar"
       aria-label="Loading"
-      entering={FadeIn.delay(TRANSITION_MS)}
+      entering={FadeIn.delay(SKELETON_DELAY_MS)}
       style={styles.ring}
     />
   );

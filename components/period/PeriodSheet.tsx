@@ -25,8 +25,11 @@ export function PeriodSheet({
   onChange,
   ...sheetProps
 }: PeriodSheetProps): ReactNode {
-  const tabletCellWidth = presets.length === 4 ? '25%' : '33.3%';
-  const minWidth = useLayoutSize() === 'compact' ? '50%' : tabletCellWidth;
+  const maxColumnCount = useLayoutSize() === 'compact' ? 2 : 4;
+  const rowCount = Math.ceil(presets.length / maxColumnCount);
+  const columnCount = Math.ceil(presets.length / rowCount);
+  // Rounded down, so that the widths of a row never sum to more than 100 %.
+  const minWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
 
   function selectPeriod(period: Period): void {
     sheetProps.onClose();
@@ -54,7 +57,7 @@ export function PeriodSheet({
   );
 }
 
-// A cell has no maximum width, so at large text its chip moves to the next line uncut.
+// A cell has no maximum width, so at large text its chip moves to the next line without truncation.
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs, marginBottom: 0 },
   cell: { padding: SPACING.xs },

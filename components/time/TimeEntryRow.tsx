@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { RowTexts } from '@/components/list/RowTexts';
 import { SwipeableRow } from '@/components/list/SwipeableRow';
@@ -25,6 +25,13 @@ interface TimeEntryRowProps {
   onDelete: () => void;
 }
 
+function listDetailIconNames({ source, hasOverlap }: TimeLogItem): IconName[] {
+  const names: IconName[] = [];
+  if (source === 'deepwork') names.push('flash');
+  if (hasOverlap) names.push('warning');
+  return names;
+}
+
 export function TimeEntryRow({
   entry,
   showsProjectName,
@@ -35,13 +42,9 @@ export function TimeEntryRow({
   const { solid } = getProjectColors(entry.projectColor, useTheme());
   const iconSize = TEXT_STYLES.caption.fontSize * useFontScale();
 
-  const iconNames = [
-    entry.source === 'deepwork' && 'flash',
-    entry.hasOverlap && 'warning',
-  ] as const;
-  const detailIcons = iconNames
-    .filter((name) => name !== false)
-    .map((name) => <Icon key={name} name={name} size={iconSize} color="warning" />);
+  const detailIcons = listDetailIconNames(entry).map((name) => (
+    <Icon key={name} name={name} size={iconSize} color="warning" />
+  ));
   const detail = (
     <>
       {entry.hasOverlap && (

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** Longer than the delay before a skeleton appears, and shorter than one tick of a clock. */
 const IDLE_FRAME_COUNT = 24;
-/** Ends the wait on a screen that never stops moving, such as the Deep Work ring. */
+/** Ends the wait on a screen that animates continuously, such as the Deep Work ring. */
 const MAX_FRAME_COUNT = 120;
 
 /**
