@@ -7,7 +7,7 @@ import { logError } from '@/utils/logError';
 /** A write can finish between the two taps of a double tap, so the lock outlasts a fast action. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-const STORAGE_HINT = 'Check that your device has free storage, then try again.';
+const STORAGE_HINT = 'Check your free storage, then try again.';
 
 export interface Action<Arguments extends unknown[]> {
   /** Never rejects. Does nothing while a previous call is pending. */

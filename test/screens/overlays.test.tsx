@@ -101,6 +101,15 @@ test('each error toast gets a new window overlay, which iOS adds above an open s
   expect(findOverlay('Second error') === firstOverlay).toBe(false);
 });
 
+test('a dialog’s cancel button does not scroll with its content', async () => {
+  await renderApp({ url: '/settings' });
+
+  await pressButton('Erase all data');
+
+  const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+  expect(findAncestor(cancelButton, ({ type }) => type === 'RCTScrollView')).toBeNull();
+});
+
 test('a modal form dismisses the keyboard of the screen behind it', async () => {
   await renderApp({ url: '/time' });
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');

@@ -9,6 +9,8 @@ import { useLayoutSize } from '@/hooks/useLayout';
 import { ERROR_TOASTER_ID, errorToastCount } from '@/utils/feedback/toasts';
 
 import { Icon } from '../Icon';
+import { openSheetIds } from './openSheetIds';
+import { MIN_SHEET_HEADER_HEIGHT } from './SheetHeader';
 import { toastClearances } from './useToastClearance';
 import { WindowOverlay } from './WindowOverlay';
 
@@ -31,7 +33,9 @@ export function AppToaster(): ReactNode {
   const { width } = useWindowDimensions();
   const clearances = useSyncExternalStore(toastClearances.subscribe, toastClearances.getValue);
   const marginHorizontal = Math.max(SPACING.lg, (width - MAX_TOAST_WIDTH) / 2);
-  const errorOffset = insets.top + (useLayoutSize() === 'compact' ? HEADER_HEIGHT : SPACING.lg);
+  const sheetIds = useSyncExternalStore(openSheetIds.subscribe, openSheetIds.getValue);
+  const headerHeight = sheetIds.length > 0 ? SPACING.md + MIN_SHEET_HEADER_HEIGHT : HEADER_HEIGHT;
+  const errorOffset = insets.top + (useLayoutSize() === 'compact' ? headerHeight : SPACING.lg);
   const toastOptions: ToasterProps['toastOptions'] = {
     style: { ...styles.toast, marginHorizontal },
     toastContentStyle: styles.content,

@@ -4,13 +4,14 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, RADIUS, SPACING, TRANSITION_MS } from '@/constants/theme';
 import type { DialogOptions } from '@/contexts/DialogContext';
 import { normalizeName } from '@/domain/text';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDoubleTapLock } from '@/hooks/useDoubleTapLock';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -18,6 +19,7 @@ import { TextField } from '../TextField';
 import { Scrim } from './Scrim';
 
 const MAX_DIALOG_WIDTH = 400;
+const PADDING = 20;
 
 interface DialogProps extends DialogOptions<string> {
   onChoose: (choice: string | null) => void;
@@ -40,6 +42,9 @@ export function Dialog({
   const cancelDialog = (): void => onChoose(null);
   useBackHandler(cancelDialog);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
+  const [viewportSize, handleViewportLayout] = useMeasuredSize();
+  const [contentSize, handleContentLayout] = useMeasuredSize();
+  const isScrollable = (contentSize?.height ?? 0) > (viewportSize?.height ?? Infinity) + 1;
   const safeAreaMargin = {
     marginTop: insets.top + SPACING.sm,
     marginBottom: insets.bottom + SPACING.sm,
@@ -59,12 +64,16 @@ export function Dialog({
         >
           <ScrollView
             ref={scrollViewRef}
-            onLayout={scrollToFocusedInput}
+            tabIndex={0}
+            onLayout={(event) => {
+              handleViewportLayout(event);
+              scrollToFocusedInput(event);
+            }}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
           >
-            <View ref={contentRef} style={styles.content}>
-              <AppText role="heading" variant="title">
+            <View ref={contentRef} onLayout={handleContentLayout} style={styles.content}>
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                 {title}
               </AppText>
               {message !== undefined && <AppText color="textMuted">{message}</AppText>}
@@ -88,10 +97,12 @@ export function Dialog({
                     onPress={() => onChoose(choice)}
                   />
                 ))}
-                <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
               </View>
             </View>
           </ScrollView>
+          <View style={[styles.footer, isScrollable && styles.dividedFooter]}>
+            <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
+          </View>
         </View>
       </KeyboardAvoidingView>
       {/* Receives the second tap of the double tap that opened the dialog. */}
@@ -118,6 +129,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.md, padding: 20 },
+  content: { gap: SPACING.md, padding: PADDING, paddingBottom: SPACING.sm },
+  footer: { paddingHorizontal: PADDING, paddingBottom: PADDING },
+  dividedFooter: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.divider,
+  },
   actions: { gap: SPACING.sm, marginTop: SPACING.xs },
 }));

@@ -108,6 +108,12 @@ export function SheetModal({
     if (modalRef.current) onDismissedRef.current();
   }
 
+  const renderBackdrop = (backdropProps: BottomSheetBackdropProps): ReactNode => (
+    <ThemeContext value={theme}>
+      <SheetBackdrop {...backdropProps} />
+    </ThemeContext>
+  );
+
   const topInset = insets.top + SPACING.md;
   const bottomInset = isDetached ? Math.max(insets.bottom, SPACING.md) : 0;
   const maxHeight = height - topInset - bottomInset;
@@ -122,7 +128,7 @@ export function SheetModal({
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
       containerComponent={container}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={[styles.background, !isDetached && styles.attachedBackground]}
       handleComponent={null}
