@@ -8,6 +8,7 @@ import { useFormatter } from '@/contexts/LocaleContext';
 import { calculateCashProfit } from '@/domain/profit';
 import { calculateMonthlyTotals } from '@/domain/recurrence';
 import type { RecurringRule } from '@/domain/recurringRule';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 interface RecurringLinkProps {
   rules: RecurringRule[];
@@ -18,7 +19,7 @@ interface RecurringLinkProps {
 export function RecurringLink({ rules, showsTotal }: RecurringLinkProps): ReactNode {
   const { formatShortMoney } = useFormatter();
   const monthlyMinor = calculateCashProfit(calculateMonthlyTotals(rules));
-  const monthlyText = `${formatShortMoney(monthlyMinor, { signed: true })} a month`;
+  const monthlyText = `${formatShortMoney(monthlyMinor, { signed: true })} ${preventLineBreaks('a month')}`;
   return (
     <RowGroup>
       <ListRow

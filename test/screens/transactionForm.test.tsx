@@ -177,6 +177,16 @@ describe('a new transaction', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('42');
   });
 
+  test('shows the amount in the device’s format once the field loses focus', async () => {
+    await openNewForm({ locale: GERMAN_LOCALE });
+    await fireEvent(screen.getByLabelText('Amount'), 'focus');
+    await fillField('Amount', '1240');
+
+    await fireEvent(screen.getByLabelText('Amount'), 'blur');
+
+    expect(screen.getByText('1.240,00', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('asks before its input is discarded', async () => {
     await openNewForm();
     await fillField('Amount', '42');

@@ -1,13 +1,15 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Pressable, StyleSheet, type TextInputInstance, View } from 'react-native';
+import { Pressable, type TextInputInstance, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { FieldError } from '@/components/common/FieldError';
 import { FONT_FAMILIES, SPACING } from '@/constants/theme';
-import { useFormatter } from '@/contexts/LocaleContext';
+import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
+import { createAmountInputSchema } from '@/domain/money';
 import type { TransactionFormValues } from '@/domain/transactionForm';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 const FULL_FONT_SIZE = 46;
 /** The number of characters that fit on the narrowest phone. Longer text is scaled down. */
@@ -23,10 +25,18 @@ interface AmountFieldProps {
 
 /** The large centred amount. It is already larger than body text at 200 %, so it does not scale. */
 export function AmountField(inputProps: AmountFieldProps): ReactNode {
-  const { currencySymbol } = useFormatter();
+  const styles = useStyles();
+  const { currencySymbol, formatMoney } = useFormatter();
+  const { decimalSeparator } = useDeviceLocale();
+  const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController<TransactionFormValues, 'amount'>({ name: 'amount' });
   const inputRef = useRef<TextInputInstance>(null);
-  const scale = Math.min(1, FULL_SIZE_LENGTH / (field.value.length + currencySymbol.length));
+  const amountMinor = createAmountInputSchema(decimalSeparator).safeParse(field.value).data;
+  const isFormatted = !isFocused && amountMinor !== undefined;
+  const text = isFormatted
+    ? formatMoney(amountMinor).replace(currencySymbol, '').trim()
+    : field.value;
+  const scale = Math.min(1, FULL_SIZE_LENGTH / (text.length + currencySymbol.length));
   const fontStyle = { fontSize: FULL_FONT_SIZE * scale };
 
   return (
@@ -41,9 +51,11 @@ export function AmountField(inputProps: AmountFieldProps): ReactNode {
           {currencySymbol}
         </AppText>
         <View>
-          <AppText allowFontScaling={false} aria-hidden style={[styles.sizer, fontStyle]}>
-            {field.value || PLACEHOLDER}
-          </AppText>
+          <View aria-hidden style={[styles.cover, !isFormatted && styles.invisible]}>
+            <AppText allowFontScaling={false} weight="bold" style={[styles.coverText, fontStyle]}>
+              {text || PLACEHOLDER}
+            </AppText>
+          </View>
           <AppTextInput
             {...inputProps}
             ref={(input) => {
@@ -54,6 +66,8 @@ export function AmountField(inputProps: AmountFieldProps): ReactNode {
             accessibilityHint={fieldState.error?.message}
             value={field.value}
             onChangeText={field.onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             placeholder={PLACEHOLDER}
             inputMode="decimal"
             maxLength={MAX_AMOUNT_LENGTH}
@@ -69,9 +83,10 @@ export function AmountField(inputProps: AmountFieldProps): ReactNode {
   );
 }
 
-// An invisible copy of the text gives the input its width. Its padding leaves room for the next
-// digit, which the input draws before the layout changes; the row's padding restores the centring.
-const styles = StyleSheet.create({
+// The cover gives the input its width, and shows the formatted amount while the input is unfocused.
+// Its padding leaves room for the next digit, which the input draws before the layout changes; the
+// row's padding restores the centring.
+const useStyles = createThemedStyles(({ colors }) => ({
   field: { alignItems: 'center' },
   row: {
     alignSelf: 'stretch',
@@ -82,11 +97,13 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.lg,
     paddingLeft: SPACING.xxl,
   },
-  sizer: {
-    opacity: 0,
-    height: FIELD_HEIGHT,
+  cover: {
+    zIndex: 1,
     paddingRight: SPACING.xxl,
-    fontFamily: FONT_FAMILIES.bold,
+    backgroundColor: colors.screenBackground,
+    pointerEvents: 'none',
   },
+  invisible: { opacity: 0 },
+  coverText: { lineHeight: FIELD_HEIGHT },
   input: { position: 'absolute', width: '100%', height: '100%', fontFamily: FONT_FAMILIES.bold },
-});
+}));

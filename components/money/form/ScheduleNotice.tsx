@@ -5,6 +5,7 @@ import { useFormatter, useToday } from '@/contexts/LocaleContext';
 import { getNextOccurrenceDate, listDueDates } from '@/domain/recurrence';
 import type { Schedule } from '@/domain/recurringRule';
 import { formatDate } from '@/utils/dateFormat';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 /** Says how many past occurrences saving adds, and when the next one follows. */
 export function ScheduleNotice({ schedule }: { schedule: Schedule }): ReactNode {
@@ -13,7 +14,8 @@ export function ScheduleNotice({ schedule }: { schedule: Schedule }): ReactNode 
   const dueDates = listDueDates(schedule, today);
   const lastOccurrenceDate = dueDates.at(-1) ?? schedule.lastOccurrenceDate;
   const nextDate = getNextOccurrenceDate({ ...schedule, lastOccurrenceDate });
-  const nextText = `The ${lastOccurrenceDate ? 'next' : 'first'} one is added on ${formatDate(nextDate)}.`;
+  const nextDateText = preventLineBreaks(formatDate(nextDate));
+  const nextText = `The ${lastOccurrenceDate ? 'next' : 'first'} one is added on ${nextDateText}.`;
   const pastText = `Saving adds ${formatCount(dueDates.length, 'transaction')} up to today.`;
   const hasPastDates = dueDates.some((date) => date < today);
 

@@ -72,6 +72,13 @@ export function SplitField({ projects }: { projects: Project[] }): ReactNode {
 
   return (
     <View style={styles.group}>
+      {choices.length === 1 && (
+        <View style={styles.summary}>
+          <AppText role="heading" weight="semibold">
+            Project
+          </AppText>
+        </View>
+      )}
       {choices.length > 1 && (
         <View style={styles.summary}>
           <View style={styles.header}>

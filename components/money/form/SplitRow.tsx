@@ -17,7 +17,7 @@ import { PercentInput } from './PercentInput';
 
 const CHECK_SIZE = 24;
 /** With less width than this for the name, the amount moves to its own line. */
-const MIN_NAME_WIDTH = 100;
+const MIN_NAME_WIDTH = 120;
 
 interface SplitRowProps {
   project: Project;

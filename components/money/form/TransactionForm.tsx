@@ -101,14 +101,12 @@ export function TransactionForm({ target, data }: TransactionFormProps): ReactNo
         headerAction={deleteButton}
         footer={
           <TransactionFormFooter
+            confirmationMessage={submission.confirmationMessage}
             primaryButton={{ label: `Save ${type}`, onPress: submission.saveAndClose }}
             secondaryButton={transaction ? duplicateButton : addAnotherButton}
           />
         }
       >
-        {submission.confirmationMessage !== null && (
-          <Notice tone="positive" message={submission.confirmationMessage} />
-        )}
         <TransactionFields
           choices={data}
           dateLabel="Date"
