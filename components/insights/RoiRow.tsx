@@ -42,7 +42,14 @@ export function RoiRow({
         aria-label={[`ROI of ${name}`, roiText, breakEvenText].filter(Boolean).join(', ')}
         accessibilityHint={`${profitText} ${costText}`}
         onPress={onPress}
-        style={[styles.row, { height: layout.rowHeight, alignItems: layout.textAlignment }]}
+        style={[
+          styles.row,
+          {
+            height: layout.rowHeight,
+            paddingTop: layout.textInset,
+            alignItems: layout.textAlignment,
+          },
+        ]}
       >
         <AppText
           variant="label"
@@ -88,11 +95,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     top: '50%',
-    marginTop: BAR_HEIGHT / 2 + 1,
+    marginTop: BAR_HEIGHT / 2 + SPACING.xs,
     maxWidth: '100%',
     paddingRight: SPACING.xs,
     backgroundColor: colors.cardBackground,
   },
-  above: { position: 'absolute', right: 0, bottom: '80%' },
+  above: { position: 'absolute', right: 0, bottom: '100%' },
   below: { position: 'absolute', right: 0, top: '80%' },
 }));

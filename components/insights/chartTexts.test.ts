@@ -30,8 +30,8 @@ test('describeReleases counts the releases after the third when there are more t
 test.each([
   [[0], 'This project has broken even.'],
   [[0, 0], 'Every project has broken even.'],
-  [[0, 814_000], 'Project 2 needs $8,140 more to break even.'],
-  [[1000, 814_000], '2 projects need $8,150 more to break even.'],
+  [[0, 814_000], 'Project 2 needs $8,140 more to break even overall.'],
+  [[1000, 814_000], '2 projects need $8,150 more to break even overall.'],
 ])('describeBreakEven describes the amounts %j as "%s"', (amountsMinor, expectedText) => {
   const projects = amountsMinor.map((breakEvenMinor, index) => ({
     name: `Project ${index + 1}`,

@@ -68,5 +68,5 @@ export function describeBreakEven(
     unprofitableProjects.length === 1
       ? `${unprofitableProjects[0]?.name} needs`
       : `${formatCount(unprofitableProjects.length, 'project')} need`;
-  return `${subject} ${formatShortMoney(amountMinor)} more to break even.`;
+  return `${subject} ${formatShortMoney(amountMinor)} more to break even overall.`;
 }

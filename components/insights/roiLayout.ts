@@ -18,6 +18,8 @@ export interface RoiLayout {
   zeroLineHeight: number;
   /** The vertical position of the name and the value. The bar is always centred. */
   textAlignment: 'center' | 'flex-start';
+  /** The space above the name and the value. */
+  textInset: number;
   maxNameWidth: DimensionValue;
   maxValueWidth: DimensionValue;
   /** The distances from the bars to the edges of the row. */
@@ -31,6 +33,7 @@ function createInlineLayout(textScale: number): RoiLayout {
     rowHeight,
     zeroLineHeight: rowHeight,
     textAlignment: 'center',
+    textInset: 0,
     maxNameWidth: `${NAME_PERCENT}%`,
     maxValueWidth: `${VALUE_PERCENT}%`,
     barInsets: { left: `${NAME_PERCENT}%`, right: `${VALUE_PERCENT}%` },
@@ -41,9 +44,11 @@ function createInlineLayout(textScale: number): RoiLayout {
 function createStackedLayout(textScale: number): RoiLayout {
   const zeroLineHeight = BAR_HEIGHT + 2 * STACKED_BAR_MARGIN;
   return {
-    rowHeight: zeroLineHeight + 2 * Math.ceil(TEXT_STYLES.label.lineHeight * textScale),
+    rowHeight:
+      zeroLineHeight + 2 * (Math.ceil(TEXT_STYLES.label.lineHeight * textScale) + SPACING.xs),
     zeroLineHeight,
     textAlignment: 'flex-start',
+    textInset: SPACING.xs,
     maxNameWidth: '100%',
     maxValueWidth: '40%',
     barInsets: { left: 0, right: 0 },

@@ -14,9 +14,9 @@ export function BreakEvenNotice({ allTimeTotals }: { allTimeTotals: Totals }): R
 
   const remainingMinor = calculateAmountToBreakEven(allTimeTotals);
   if (remainingMinor > 0) {
-    const message = `${formatMoney(remainingMinor)} to break even`;
+    const message = `All time: ${formatMoney(remainingMinor)} to break even`;
     return <Notice tone="accent" icon="flag" message={message} onPress={showExplanation} />;
   }
-  const message = `Paid for itself, with ${formatMoney(calculateProfit(allTimeTotals))} to spare`;
+  const message = `Paid for itself: ${formatMoney(calculateProfit(allTimeTotals), { signed: true })} all time`;
   return <Notice tone="positive" message={message} onPress={showExplanation} />;
 }

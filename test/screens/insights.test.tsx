@@ -135,7 +135,7 @@ describe('figures', () => {
     await renderInsights({ records: buildMixedRecords() });
 
     expect(screen.getByText(/to break even/)).toHaveTextContent(
-      'Trailmark needs $80 more to break even.',
+      'Trailmark needs $80 more to break even overall.',
     );
   });
 

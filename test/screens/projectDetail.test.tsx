@@ -60,7 +60,7 @@ test('the summary shows this month’s exact totals', async () => {
 test('the amount to break even covers all time, whatever the period', async () => {
   await renderProject();
 
-  expect(screen.getByText('$150.00 to break even')).toBeOnTheScreen();
+  expect(screen.getByText('All time: $150.00 to break even')).toBeOnTheScreen();
 });
 
 test('the header shows the default rate for a project without its own', async () => {
