@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useLayout';
+import { useFontScale, useIsLargeText } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
@@ -40,6 +40,7 @@ export function Chip({
   // The margin leaves the start of the next chip visible, which shows that a row scrolls.
   const availableWidth = useWindowDimensions().width - SPACING.lg - SPACING.xxl;
   const maxWidth = Math.min(MAX_CHIP_WIDTH * useFontScale(), availableWidth);
+  const lineCount = useIsLargeText() && isSelected ? 2 : 1;
   const color = isSelected ? 'textOnAccent' : 'text';
   return (
     <Touchable
@@ -50,13 +51,13 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
     >
-      {projectColor && <ColorDot color={projectColor} />}
+      {projectColor && <ColorDot color={projectColor} isInverted={isSelected} />}
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText
         variant="caption"
         weight="semibold"
         color={color}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={styles.label}
       >
         {label}

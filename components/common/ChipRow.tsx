@@ -30,5 +30,5 @@ export function ChipRow({ ref, parentPadding = SPACING.lg, children }: ChipRowPr
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.xs },
   // The vertical padding keeps each chip's hit slop inside the scroll view.
-  content: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  content: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

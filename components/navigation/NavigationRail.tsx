@@ -19,7 +19,7 @@ const TWO_COLUMN_RAIL_WIDTH = 160;
 
 export function NavigationRail({ onAdd }: { onAdd: () => void }): ReactNode {
   const styles = useStyles();
-  const { destinations, isActivePath, openSection } = useSideNavigation();
+  const { destinations, isActivePath, openSection } = useSideNavigation(['/archived', '/projects']);
   const hasTwoColumns = useIsShortWindow();
   return (
     <SidePanel

@@ -58,7 +58,7 @@ function SidebarItem({ kind, label, leading, isActive, onPress }: SidebarItemPro
 
 export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
   const styles = useStyles();
-  const { destinations, isActivePath, openSection } = useSideNavigation();
+  const { destinations, isActivePath, openSection } = useSideNavigation(['/archived']);
   const { data: projects = [] } = useQuery(listProjects);
   const activeProjects = projects.filter(({ status }) => status === 'active');
 
@@ -100,7 +100,7 @@ export function Sidebar({ onAdd }: { onAdd: () => void }): ReactNode {
                 key={id}
                 kind="project"
                 label={name}
-                leading={<ColorDot color={color} />}
+                leading={<ColorDot color={color} isInverted={isActivePath(`/projects/${id}`)} />}
                 isActive={isActivePath(`/projects/${id}`)}
                 onPress={() => openSection(`/projects/${id}`)}
               />

@@ -23,8 +23,12 @@ function useMainPathname(): string {
   return mainPathname;
 }
 
-export function useSideNavigation(): SideNavigation {
-  const pathname = useMainPathname();
+/** `dashboardPaths` are the sections without an item of their own. They select Dashboard. */
+export function useSideNavigation(dashboardPaths: string[]): SideNavigation {
+  const mainPathname = useMainPathname();
+  const pathname = dashboardPaths.some((path) => mainPathname.startsWith(path))
+    ? '/'
+    : mainPathname;
   return {
     destinations: DESTINATIONS,
     isActivePath: (path) => pathname === path || pathname.startsWith(`${path}/`),
