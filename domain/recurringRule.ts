@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatDate } from '@/utils/dateFormat';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 import { projectShareSchema } from './allocation';
 import { calendarDateSchema, instantSchema } from './calendarDate';
@@ -37,5 +38,5 @@ export function findNextDateError(
   nextDate: string,
 ): string | null {
   if (lastOccurrenceDate === null || nextDate > lastOccurrenceDate) return null;
-  return `Choose a date after the last one, ${formatDate(lastOccurrenceDate)}`;
+  return `Choose a date after the last one, ${preventLineBreaks(formatDate(lastOccurrenceDate))}`;
 }

@@ -113,7 +113,7 @@ describe('editRecurringRule', () => {
 
   test('rejects a schedule that does not start after the last occurrence', async () => {
     const result = editRecurringRule(await createContext(), { ...rule, startDate: '2027-01-05' });
-    await expect(result).rejects.toThrow('Choose a date after the last one, 5 Jan 2027');
+    await expect(result).rejects.toThrow('Choose a date after the last one, 5\u00a0Jan\u00a02027');
   });
 
   test('rejects a rule that has been stopped', async () => {

@@ -11,6 +11,7 @@ import { RowGrid } from '@/components/list/RowGrid';
 import { useFormatter } from '@/contexts/LocaleContext';
 import { type ActivityUsage, listActivityUsage } from '@/database/activityUsage';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useLayoutSize } from '@/hooks/useLayout';
 import { useQuery } from '@/hooks/useQuery';
 import { showToast } from '@/utils/feedback/toasts';
 
@@ -85,6 +86,7 @@ export function ActivitiesScreen(): ReactNode {
     );
   }
 
+  const skeletonRow = useLayoutSize() === 'compact' ? 70 : [70, 70];
   return (
     <ScrollScreen
       header={
@@ -93,7 +95,7 @@ export function ActivitiesScreen(): ReactNode {
         </ScreenHeader>
       }
     >
-      <QueryView query={query} skeletonHeights={[70, 70, 70]}>
+      <QueryView query={query} skeletonHeights={[skeletonRow, skeletonRow, skeletonRow]}>
         {renderActivities}
       </QueryView>
       <ActivityNameSheet

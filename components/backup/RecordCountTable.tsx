@@ -15,7 +15,7 @@ const ROWS: { kind: RecordKind; label: string }[] = [
   { kind: 'timeEntries', label: 'Time entries' },
   { kind: 'deepWorkSessions', label: 'Deep Work' },
   { kind: 'transactions', label: 'Transactions' },
-  { kind: 'recurringRules', label: 'Recurring rules' },
+  { kind: 'recurringRules', label: 'Recurring' },
   { kind: 'releases', label: 'Releases' },
 ];
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { ProjectMonogram } from '@/components/common/ProjectMonogram';
 import { TextButton } from '@/components/common/TextButton';
-import { FigureRow } from '@/components/figures/FigureRow';
+import { type Figure, FigureRow } from '@/components/figures/FigureRow';
 import { useProjectActions } from '@/components/projects/useProjectActions';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/contexts/LocaleContext';
@@ -17,9 +17,14 @@ export function ArchivedProjectRow({ project, allTimeTotals }: ArchivedProject):
   const { formatMoney, formatTotalDuration } = useFormatter();
   const { restoreProject } = useProjectActions();
   const isLargeText = useIsLargeText();
-  const figures = [
+  const profitMinor = calculateProfit(allTimeTotals);
+  const figures: Figure[] = [
     { label: 'Total time', value: formatTotalDuration(allTimeTotals.durationMs) },
-    { label: 'Total profit', value: formatMoney(calculateProfit(allTimeTotals), { signed: true }) },
+    {
+      label: 'Total profit',
+      value: formatMoney(profitMinor, { signed: true }),
+      color: profitMinor < 0 ? 'negative' : 'text',
+    },
   ];
   const restoreButton = (
     <TextButton

@@ -7,6 +7,7 @@ import { getDayStart } from '@/domain/calendarDate';
 import { calculateAmountToBreakEven, calculateCost } from '@/domain/profit';
 import { getReleaseTitle, type Release } from '@/domain/release';
 import { formatShortDuration } from '@/utils/durationFormat';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 /** An older release shows its date instead of "6 days ago". */
 const MAX_RELATIVE_DAY_COUNT = 6;
@@ -71,5 +72,6 @@ export function formatLatestRelease(
   if (version === '') return getReleaseTitle(release);
   const dayCount = differenceInCalendarDays(getDayStart(today), getDayStart(shippedOn));
   const isRecent = dayCount > 1 && dayCount <= MAX_RELATIVE_DAY_COUNT;
-  return `${version} · ${isRecent ? `${dayCount} days ago` : formatRelativeDate(shippedOn)}`;
+  const dateText = isRecent ? `${dayCount} days ago` : formatRelativeDate(shippedOn);
+  return `${version} · ${preventLineBreaks(dateText)}`;
 }

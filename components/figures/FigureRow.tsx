@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import { ExplainedFigure } from './ExplainedFigure';
@@ -13,6 +13,7 @@ import { useLayoutConstraints } from './useLayoutConstraints';
 export interface Figure {
   label: string;
   value: string;
+  color?: ColorName;
   /** Makes the figure explain itself on tap. Omit it inside another control. */
   kind?: FigureKind;
 }
@@ -37,13 +38,15 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <View onLayout={handleLayout} style={styles.clip}>
       <View style={[styles.cells, hasColumns && styles.columns]}>
-        {figures.map(({ label, value, kind }, index) => {
+        {figures.map(({ label, value, color, kind }, index) => {
           const texts = (
             <>
               <AppText variant="caption" color="textMuted">
                 {label}
               </AppText>
-              <AppText variant={layout === 'lines' ? 'label' : 'heading'}>{value}</AppText>
+              <AppText variant={layout === 'lines' ? 'label' : 'heading'} color={color}>
+                {value}
+              </AppText>
             </>
           );
           return kind ? (

@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { RateField } from '@/components/form/RateField';
 import { SPACING } from '@/constants/theme';
 import { useDeviceLocale } from '@/contexts/LocaleContext';
+import { createRateInputSchema } from '@/domain/money';
 import { type Project, selectProjectColor } from '@/domain/project';
 import { createProjectFormSchema, createProjectFormValues } from '@/domain/projectForm';
 import { useIsLargeText } from '@/hooks/useLayout';
@@ -50,10 +51,11 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
   });
   const { isDirty } = useFormState({ control });
   const { field: colorField } = useController({ control, name: 'color' });
-  const [name, currency, defaultRateText] = useWatch({
+  const [name, currency, defaultRateText, budgetText] = useWatch({
     control,
-    name: ['name', 'currency', 'defaultHourlyRate'],
+    name: ['name', 'currency', 'defaultHourlyRate', 'monthlyBudgetHours'],
   });
+  const defaultRateMinor = createRateInputSchema(decimalSeparator).safeParse(defaultRateText).data;
   const { currencySymbol } = createNumberFormatter(languageTag, currency);
 
   // "Archive instead" in the deletion dialog changes the stored status while the form is open.
@@ -107,7 +109,7 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
         name="hourlyRate"
         label="Hourly rate"
         prefix={currencySymbol}
-        placeholder={defaultRateText || '0'}
+        placeholder={defaultRateMinor ? defaultRateText : '0'}
         hint="Leave blank to use your default rate."
         returnKeyType="next"
         submitBehavior="submit"
@@ -124,8 +126,8 @@ export function ProjectForm({ title, project, allProjects }: ProjectFormProps): 
         control={control}
         name="monthlyBudgetHours"
         label="Monthly time budget"
-        placeholder="None"
-        suffix="hours"
+        placeholder="Hours a month"
+        suffix={budgetText === '' ? undefined : 'hours'}
         keyboardType="decimal-pad"
         returnKeyType="done"
       />

@@ -20,7 +20,7 @@ interface BlockingRowProps {
 
 export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { blocker } = useServices();
   const isLargeText = useIsLargeText();
   const hasSelection = useSettings().distractionSelection !== null;
@@ -50,7 +50,7 @@ export function BlockingRow({ isOn, onChange }: BlockingRowProps): ReactNode {
         aria-label="Block distractions"
         value={isOn && hasSelection}
         disabled={!hasSelection}
-        trackColor={{ true: colors.accent, false: isDark ? colors.divider : colors.textMuted }}
+        trackColor={{ true: colors.accent, false: colors.textMuted }}
         thumbColor={colors.trackerText}
         onValueChange={onChange}
         style={styles.toggle}

@@ -61,7 +61,7 @@ test('sample Dashboard', async ({ app, page, capture }) => {
   await app.selectOption('All time');
   await app.getText('Paid for itself').first().waitFor();
   await capture('dashboard-all-time');
-  await app.getControl('button', /^Trailmark,/).scrollIntoViewIfNeeded();
+  await app.getControl('button', /^Trailmark,/).evaluate((card) => card.scrollIntoView());
   await capture('dashboard-scrolled');
 });
 

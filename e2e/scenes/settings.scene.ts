@@ -4,7 +4,7 @@ import { suspendStatement } from '../support/suspendStatement';
 test('settings', async ({ app, page, capture }) => {
   await app.open('/settings?scenario=sample');
   await capture('settings-top');
-  await app.getText(/^Version /).scrollIntoViewIfNeeded();
+  await app.getControl('button', 'Erase all data').evaluate((row) => row.scrollIntoView());
   await capture('settings-bottom');
   await app.pressButton(/^Default hourly rate, /);
   await capture('default-rate-open');

@@ -11,6 +11,7 @@ import { parseDurationInput } from '@/domain/durationInput';
 import { calculateTimeCost } from '@/domain/timeCost';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { formatDuration } from '@/utils/durationFormat';
+import { preventLineBreaks } from '@/utils/noBreakText';
 
 import { DURATION_INPUT_PROPS, type EntryFormControl } from './fieldProps';
 
@@ -73,7 +74,7 @@ export function DurationCard({
       />
       <FieldError message={errorMessage} />
       <AppText variant="caption" color="textMuted" isCentered isTabular>
-        {`${costText} at ${formatShortMoney(hourlyRateMinor)} an hour`}
+        {`${costText} at ${formatShortMoney(hourlyRateMinor)} ${preventLineBreaks('an hour')}`}
       </AppText>
     </Card>
   );
